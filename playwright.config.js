@@ -1,0 +1,33 @@
+const { defineConfig } = require("@playwright/test");
+const { DEV_PORT, DEV_URL, RELEASE_PORT } = require("./e2e/support/ports");
+const { getLaunchOptions } = require("./scripts/chromium.cjs");
+
+function createStaticServer(directory, port) {
+  return {
+    command: `sirv ${directory} --single --dev --quiet --host 127.0.0.1 --port ${port}`,
+    port,
+  };
+}
+
+module.exports = defineConfig({
+  testDir: "e2e",
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: "list",
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: {
+    baseURL: DEV_URL,
+    launchOptions: getLaunchOptions(),
+    viewport: { width: 390, height: 844 },
+    locale: "en-GB",
+    timezoneId: "Europe/Berlin",
+    contextOptions: { reducedMotion: "reduce" },
+    actionTimeout: 20_000,
+    screenshot: "only-on-failure",
+  },
+  webServer: [
+    createStaticServer("dist/dev-web", DEV_PORT),
+    createStaticServer("dist/web", RELEASE_PORT),
+  ],
+});
