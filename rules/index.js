@@ -1,0 +1,1 @@
+export { traceJourney } from "./challenge/traceJourney.js";
