@@ -1,0 +1,2 @@
+/** Resolves immediately: iOS and Android run a single instance of the app. */
+export async function acquireStorageLock() {}

@@ -1,0 +1,12 @@
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
+
+/** Formats a YYYY-MM-DD date, by default as "19 March". */
+export function formatDate(date, pattern = "d MMMM") {
+  return format(parseISO(date), pattern);
+}
+
+/** Formats `count` with its noun: "1 day", "3 days". */
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
