@@ -1,0 +1,14 @@
+import { Stack } from "expo-router";
+import { useColors } from "../../context/AppearanceContext";
+
+export const unstable_settings = { anchor: "(tabs)" };
+
+/** The routes that require a challenge. */
+export default function JourneyLayout() {
+  const colors = useColors();
+  return (
+    <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}>
+      <Stack.Screen name="(tabs)" />
+    </Stack>
+  );
+}

@@ -1,0 +1,2 @@
+export { default as PolicyPicker } from "./PolicyPicker";
+export { default as SetupProgress } from "./SetupProgress";

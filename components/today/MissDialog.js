@@ -1,0 +1,75 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { radii } from "../../src/design";
+import { formatDate } from "../../utils/format";
+import { KIND_ICONS } from "../missions";
+import { PolicyVignette } from "../scene";
+import { Button, ListGroup, ListRow, Notice, Sheet, Typography } from "../ui";
+import { getMissCopy } from "./missCopy";
+
+export default function MissDialog({
+  misses,
+  yesterday,
+  challenge,
+  trace,
+  untickedMissions,
+  onFinishYesterday,
+  onClose,
+}) {
+  const [isReviewing, setIsReviewing] = useState(false);
+  const canFinishYesterday = untickedMissions.length > 0;
+
+  if (isReviewing && canFinishYesterday) {
+    const reviewFooter = (
+      <>
+        <Button label="Yes, count yesterday" onPress={onFinishYesterday} />
+        <Button label="Go back" variant="plain" onPress={() => setIsReviewing(false)} />
+      </>
+    );
+    return (
+      <Sheet
+        title="Did you do these?"
+        subtitle={formatDate(yesterday, "EEEE d MMMM")}
+        footer={reviewFooter}
+        onClose={onClose}
+      >
+        <ListGroup>
+          {untickedMissions.map(({ id, kind, spokenText }) => (
+            <ListRow key={id} icon={KIND_ICONS[kind]} label={spokenText} />
+          ))}
+        </ListGroup>
+      </Sheet>
+    );
+  }
+
+  const copy = getMissCopy({ misses, yesterday, challenge, trace });
+  const header = (
+    <View style={styles.vignette}>
+      <PolicyVignette policy={copy.policy} height={140} />
+    </View>
+  );
+  const footer = (
+    <>
+      <Button label="Walk on" onPress={onClose} />
+      {canFinishYesterday ? (
+        <Button
+          label="I did these yesterday"
+          variant="secondary"
+          onPress={() => setIsReviewing(true)}
+        />
+      ) : null}
+    </>
+  );
+  return (
+    <Sheet title={copy.title} header={header} footer={footer} onClose={onClose}>
+      <Typography tone="textMuted">
+        {copy.line} {copy.outcome}
+      </Typography>
+      <Notice tone="sage" message={copy.detail} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  vignette: { borderRadius: radii.lg, overflow: "hidden" },
+});

@@ -1,0 +1,2 @@
+export { default as DaySheet } from "./DaySheet";
+export { default as TrailLayout } from "./TrailLayout";

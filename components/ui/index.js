@@ -1,0 +1,17 @@
+export { default as Button } from "./Button";
+export { default as Card } from "./Card";
+export { default as CheckCircle } from "./CheckCircle";
+export { default as ChoiceChips } from "./ChoiceChips";
+export { default as ConfirmSheet } from "./ConfirmSheet";
+export { createLazyComponent } from "./createLazyComponent";
+export { default as ListGroup } from "./ListGroup";
+export { default as ListRow } from "./ListRow";
+export { default as MessagePanel } from "./MessagePanel";
+export { default as Notice } from "./Notice";
+export { default as RoundButton } from "./RoundButton";
+export { default as Screen } from "./Screen";
+export { default as Sheet } from "./Sheet";
+export { default as SwitchRow } from "./SwitchRow";
+export { default as TextField } from "./TextField";
+export { default as Touchable } from "./Touchable";
+export { default as Typography } from "./Typography";

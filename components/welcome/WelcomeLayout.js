@@ -1,0 +1,44 @@
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useThemedStyles } from "../../context/AppearanceContext";
+import { useFrameSize } from "../../hooks/useFrameSize";
+import { darkColors, radii, spacing } from "../../src/design";
+import { SceneStill } from "../scene";
+import { Typography } from "../ui";
+
+/** The painting and wordmark, with `children` in a panel at the bottom. */
+export default function WelcomeLayout({ children }) {
+  const { width, height } = useFrameSize();
+  const insets = useSafeAreaInsets();
+  const styles = useThemedStyles(buildStyles);
+  return (
+    <ScrollView bounces={false} contentContainerStyle={styles.page}>
+      <View style={StyleSheet.absoluteFill}>
+        <SceneStill sceneId="summit" width={width} height={height} />
+      </View>
+      <View style={{ paddingTop: insets.top + 2 * spacing.xxxl }}>
+        <Typography variant="hero" level={1} align="center" style={styles.ink}>
+          Cairnlight
+        </Typography>
+        <Typography variant="quote" align="center" style={styles.ink}>
+          Seventy-five days, one step at a time.
+        </Typography>
+      </View>
+      <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.xl }]}>{children}</View>
+    </ScrollView>
+  );
+}
+
+function buildStyles(colors) {
+  return StyleSheet.create({
+    page: { flexGrow: 1, justifyContent: "space-between" },
+    ink: { color: darkColors.text },
+    panel: {
+      backgroundColor: colors.page,
+      borderTopLeftRadius: radii.xl,
+      borderTopRightRadius: radii.xl,
+      gap: spacing.md,
+      padding: spacing.xl,
+    },
+  });
+}

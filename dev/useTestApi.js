@@ -1,0 +1,27 @@
+import { useEffect } from "react";
+import { useStore } from "react-redux";
+import { useServices } from "../context/ServicesContext";
+import { refreshApp } from "../shell/lifecycle";
+import { selectTrace } from "../store/journey/selectors";
+import { setDevSetting } from "./devSettings";
+import { setClock } from "./movableClock";
+import { loadSampleJourney } from "./sampleJourneys";
+
+/** Exposes the dev panel's operations to browser tests as `globalThis.cairnlightDev`. */
+export function useTestApi() {
+  const store = useStore();
+  const services = useServices();
+  useEffect(() => {
+    globalThis.cairnlightDev = {
+      services,
+      store,
+      setDevSetting,
+      getTrace: () => selectTrace(store.getState()),
+      loadJourney: (options) => store.dispatch(loadSampleJourney(options)),
+      async setClock(localDateTime) {
+        await setClock(new Date(localDateTime));
+        await refreshApp({ services, store });
+      },
+    };
+  }, [services, store]);
+}

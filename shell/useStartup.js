@@ -1,0 +1,34 @@
+import { hideAsync } from "expo-splash-screen";
+import { useCallback, useEffect, useState } from "react";
+import { logError } from "../services/logError";
+import { loadFonts } from "./fonts";
+import { refreshApp, subscribeToLifecycle } from "./lifecycle";
+
+async function startApp(runtimeLoader) {
+  try {
+    const [runtime] = await Promise.all([runtimeLoader.loadRuntime(), loadFonts()]);
+    await refreshApp(runtime);
+    return { runtime, error: null };
+  } catch (error) {
+    logError(error);
+    return { runtime: null, error };
+  }
+}
+
+export function useStartup(runtimeLoader) {
+  const [{ runtime, error }, setResult] = useState({ runtime: null, error: null });
+  const runStartup = useCallback(() => startApp(runtimeLoader).then(setResult), [runtimeLoader]);
+
+  useEffect(() => {
+    runStartup().then(hideAsync);
+  }, [runStartup]);
+
+  useEffect(() => (runtime ? subscribeToLifecycle(runtime) : undefined), [runtime]);
+
+  return {
+    runtime,
+    error,
+    retryStartup: runStartup,
+    resetSettings: () => runtimeLoader.resetSettings().then(runStartup, logError),
+  };
+}
