@@ -1,0 +1,71 @@
+import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { MEDIA_DIRECTORY, validateMediaPath } from "./mediaPaths";
+
+// Resolved on every call: the iOS container path can change when the app is updated.
+function getFile(path) {
+  return new File(Paths.document, validateMediaPath(path));
+}
+
+function getDirectory() {
+  return new Directory(Paths.document, MEDIA_DIRECTORY);
+}
+
+async function moveFile(source, path) {
+  getDirectory().create({ idempotent: true });
+  await source.move(getFile(path), { overwrite: true });
+}
+
+/** Immutable files in the app's private storage, addressed by relative path. */
+export const mediaFiles = {
+  async getUri(path) {
+    const file = getFile(path);
+    return file.exists ? file.uri : null;
+  },
+
+  async getSize(path) {
+    const file = getFile(path);
+    return file.exists ? file.size : null;
+  },
+
+  /** Resolves to at most `length` bytes from `offset`. Rejects if `path` does not exist. */
+  async readChunk(path, offset, length) {
+    const handle = getFile(path).open(FileMode.ReadOnly);
+    try {
+      handle.offset = offset;
+      return handle.readBytes(Math.max(0, Math.min(length, handle.size - offset)));
+    } finally {
+      handle.close();
+    }
+  },
+
+  /** Appends to a temporary file, which `commit` moves to `path`. */
+  async createWriter(path) {
+    const partialUri = Paths.join(Paths.cache, "partial", validateMediaPath(path));
+    const partialFile = new File(partialUri);
+    partialFile.create({ intermediates: true, overwrite: true });
+    return {
+      write: async (bytes) => partialFile.write(bytes, { append: true }),
+      // `move` repoints its receiver, so `partialFile` itself must not be moved.
+      commit: () => moveFile(new File(partialUri), path),
+      async abort() {
+        if (partialFile.exists) partialFile.delete();
+      },
+    };
+  },
+
+  /** Copies the local file at `uri` to `path`. */
+  async copyFile(uri, path) {
+    getDirectory().create({ idempotent: true });
+    await new File(uri).copy(getFile(path));
+  },
+
+  async deleteFile(path) {
+    const file = getFile(path);
+    if (file.exists) file.delete();
+  },
+
+  async listPaths() {
+    const directory = getDirectory();
+    return directory.exists ? directory.list().map(({ name }) => `${MEDIA_DIRECTORY}/${name}`) : [];
+  },
+};
