@@ -12,3 +12,13 @@ export const MAX_VIDEO_SECONDS = 15;
 export function countCharacters(text) {
   return [...text].length;
 }
+
+const MEBIBYTE = 1024 * 1024;
+
+// Cloud copy limits. Byte counts refer to ciphertext, before any base64 encoding.
+export const MAX_SEALED_TITLE_BYTES = 3072;
+export const MAX_SNAPSHOT_BYTES = 6 * MEBIBYTE;
+export const MAX_CHUNK_BYTES = MEBIBYTE;
+export const MAX_CHUNKS_PER_MEDIA = 8192;
+export const MAX_BACKUP_MEDIA_COUNT = 10_000;
+export const MAX_BACKUP_MEDIA_BYTES = 10 * 1024 * MEBIBYTE;
