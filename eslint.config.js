@@ -1,5 +1,5 @@
-const expoConfig = require("eslint-config-expo/flat");
 const { defineConfig } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
 const globals = require("globals");
 
 // A directory may import from its own row and from the rows below it. See docs/architecture.md.
@@ -60,6 +60,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      "import/order": ["warn", { alphabetize: { order: "asc", caseInsensitive: true } }],
       "import/no-restricted-paths": ["error", { zones: [...layerZones, ...isolatedZones] }],
       "no-restricted-imports": ["error", { paths: [...BARREL_IMPORTS, ...GESTURE_IMPORTS] }],
     },

@@ -3,6 +3,7 @@ import { randomUUID } from "expo-crypto";
 import { createClock } from "../services/clock";
 import { haptics } from "../services/haptics";
 import { logError } from "../services/logError";
+import { openSystemSettings } from "../services/systemSettings";
 import { openConnection } from "../storage/connection";
 
 /** The real implementation of every service. */
@@ -14,5 +15,6 @@ export function createDeviceServices() {
     keyValueStorage: AsyncStorage,
     logError,
     openConnection,
+    openSystemSettings,
   };
 }

@@ -72,6 +72,10 @@ export function updateRow(connection, table, id, changes) {
   ]);
 }
 
+export function deleteRow(connection, table, id) {
+  return connection.runAsync(`DELETE FROM ${table} WHERE id = ?`, [id]);
+}
+
 export function parseChallengeRow(row) {
   return { ...row, photoSchedule: JSON.parse(row.photoSchedule) };
 }

@@ -12,3 +12,12 @@ export function writeTicks(connection, { challengeId, date, missionIds, isTicked
     [challengeId, date, JSON.stringify(missionIds)],
   );
 }
+
+/** Reads the ISO instant of a tick, or null if the mission is not ticked on `date`. */
+export async function readTickTime(connection, { challengeId, date, missionId }) {
+  const row = await connection.getFirstAsync(
+    "SELECT at FROM ticks WHERE challengeId = ? AND date = ? AND missionId = ?",
+    [challengeId, date, missionId],
+  );
+  return row?.at ?? null;
+}

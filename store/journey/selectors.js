@@ -16,6 +16,8 @@ const STABLE_LIST = { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck
 export const selectToday = (state) => state.journey.today;
 export const selectChallenge = (state) => state.journey.challenge;
 export const selectMissions = (state) => state.journey.missions;
+export const selectAmounts = (state) => state.journey.amounts;
+export const selectNotesByDate = (state) => state.journey.notesByDate;
 export const selectDateMarks = (state) => state.journey.dateMarks;
 export const selectChangeCount = (state) => state.journey.changeCount;
 export const selectHasChallenge = (state) => state.journey.challenge !== null;
