@@ -1,4 +1,5 @@
-import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
+import { readFileChunk } from "../services/readFileChunk";
 import { MEDIA_DIRECTORY, validateMediaPath } from "./mediaPaths";
 
 // Resolved on every call: the iOS container path can change when the app is updated.
@@ -29,13 +30,7 @@ export const mediaFiles = {
 
   /** Resolves to at most `length` bytes from `offset`. Rejects if `path` does not exist. */
   async readChunk(path, offset, length) {
-    const handle = getFile(path).open(FileMode.ReadOnly);
-    try {
-      handle.offset = offset;
-      return handle.readBytes(Math.max(0, Math.min(length, handle.size - offset)));
-    } finally {
-      handle.close();
-    }
+    return readFileChunk(getFile(path), offset, length);
   },
 
   /** Appends to a temporary file, which `commit` moves to `path`. */

@@ -1,6 +1,14 @@
 import { createStore, del, get, keys, set } from "idb-keyval";
 import { validateMediaPath } from "./mediaPaths";
 
+// Safari plays a blob only if it has a MIME type.
+const MIME_TYPES = {
+  jpg: "image/jpeg",
+  mov: "video/quicktime",
+  mp4: "video/mp4",
+  webm: "video/webm",
+};
+
 const blobStore = createStore("cairnlight-media", "files");
 const objectUrlsByPath = new Map();
 
@@ -46,7 +54,7 @@ export const mediaFiles = {
       async write(bytes) {
         parts.push(new Blob([bytes]));
       },
-      commit: () => writeBlob(path, new Blob(parts)),
+      commit: () => writeBlob(path, new Blob(parts, { type: MIME_TYPES[path.split(".").at(-1)] })),
       async abort() {
         parts = [];
       },
