@@ -1,9 +1,18 @@
 import { createDeviceServices } from "../shell/deviceServices";
-import { loadDevSettings } from "./devSettings";
+import { getDevSetting, loadDevSettings, setDevSetting } from "./devSettings";
 import { movableClock } from "./movableClock";
+import { createSandboxBilling } from "./sandboxBilling";
 
 /** The device services, with a stand-in for each one that development needs to control. */
 export async function createDevServices() {
   await loadDevSettings();
-  return { ...createDeviceServices(), clock: movableClock };
+  return {
+    ...createDeviceServices(),
+    billing: createSandboxBilling({
+      clock: movableClock,
+      getSetting: getDevSetting,
+      setSetting: setDevSetting,
+    }),
+    clock: movableClock,
+  };
 }

@@ -1,9 +1,17 @@
-import { router } from "expo-router";
+import { router, useNavigation } from "expo-router";
 
 /** Goes back, or to `fallbackHref` if a link opened this screen with nothing beneath it. */
 export function navigateBack(fallbackHref) {
   if (router.canGoBack()) router.back();
   else router.replace(fallbackHref);
+}
+
+/** Like `navigateBack`, but does nothing once the user has left the calling screen. */
+export function useCloseScreen(fallbackHref) {
+  const navigation = useNavigation();
+  return () => {
+    if (navigation.isFocused()) navigateBack(fallbackHref);
+  };
 }
 
 /** Replaces the whole stack with Today. */

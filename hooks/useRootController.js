@@ -1,11 +1,11 @@
 import { useSelector } from "react-redux";
-import { selectHasChallenge, selectTrace } from "../store/journey/selectors";
+import { selectHasChallenge, selectIsChallengeActive } from "../store/journey/selectors";
 import { useToastMessage } from "./useToastMessage";
 
 export function useRootController() {
   return {
     hasChallenge: useSelector(selectHasChallenge),
-    hasActiveChallenge: useSelector((state) => selectTrace(state)?.status === "active"),
+    hasActiveChallenge: useSelector(selectIsChallengeActive),
     toastMessage: useToastMessage(),
   };
 }

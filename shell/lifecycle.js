@@ -1,23 +1,37 @@
 import { AppState } from "react-native";
+import { refreshEntitlement } from "../store/access/accessThunks";
+import { selectToday } from "../store/journey/selectors";
 import { updateToday } from "../store/journey/todayThunks";
+import { refreshSky } from "../store/sky/skyThunks";
+import { subscribeToSelector } from "../store/subscribeToSelector";
+import { runAfterPaint } from "../utils/scheduling";
 
-/** Brings the store up to date. Runs on launch, on return to the app and on each clock event. */
+/** Brings the journey up to date. Runs on launch, on return to the app and on each clock event. */
 export async function refreshApp({ store }) {
   await store.dispatch(updateToday());
 }
 
-/** Refreshes the app while it is in the foreground. Returns the unsubscribe function. */
-export function subscribeToLifecycle(runtime) {
-  const { clock, logError } = runtime.services;
+/** Keeps the app current while it is in the foreground. Returns the function that stops it. */
+export function startLifecycle(runtime) {
+  const { services, store } = runtime;
 
-  function refreshIfActive() {
-    if (AppState.currentState === "active") refreshApp(runtime).catch(logError);
+  function handleClockEvent() {
+    if (AppState.currentState !== "active") return;
+    refreshApp(runtime).catch(services.logError);
+    store.dispatch(refreshSky());
   }
 
-  const unsubscribeFromClock = clock.subscribe(refreshIfActive);
-  const appStateSubscription = AppState.addEventListener("change", refreshIfActive);
-  return () => {
-    unsubscribeFromClock();
-    appStateSubscription.remove();
-  };
+  function handleAppStateChange() {
+    handleClockEvent();
+    if (AppState.currentState === "active") store.dispatch(refreshEntitlement());
+  }
+
+  const appStateSubscription = AppState.addEventListener("change", handleAppStateChange);
+  const stopFunctions = [
+    () => appStateSubscription.remove(),
+    services.clock.subscribe(handleClockEvent),
+    subscribeToSelector(store, selectToday, () => store.dispatch(refreshEntitlement())),
+    runAfterPaint(handleAppStateChange),
+  ];
+  return () => stopFunctions.forEach((stop) => stop());
 }

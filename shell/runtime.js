@@ -7,7 +7,11 @@ import { archiveCorruptState } from "../store/persistence";
 /** Opens storage and builds the store. Resolves to the runtime: { services, store }. */
 export async function createRuntime(baseServices) {
   const database = await openDatabase(await baseServices.openConnection());
-  const services = { queryClient: new QueryClient(), ...baseServices, database };
+  // Queries also read SQLite and assets, so they must not pause while the device is offline.
+  const queryClient = new QueryClient({
+    defaultOptions: { queries: { networkMode: "always" }, mutations: { networkMode: "always" } },
+  });
+  const services = { queryClient, ...baseServices, database };
   const store = await createStore(services);
   await store.dispatch(loadJourney());
   return { services, store };

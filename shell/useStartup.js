@@ -2,7 +2,7 @@ import { hideAsync } from "expo-splash-screen";
 import { useCallback, useEffect, useState } from "react";
 import { logError } from "../services/logError";
 import { loadFonts } from "./fonts";
-import { refreshApp, subscribeToLifecycle } from "./lifecycle";
+import { refreshApp, startLifecycle } from "./lifecycle";
 
 async function startApp(runtimeLoader) {
   try {
@@ -23,7 +23,7 @@ export function useStartup(runtimeLoader) {
     runStartup().then(hideAsync);
   }, [runStartup]);
 
-  useEffect(() => (runtime ? subscribeToLifecycle(runtime) : undefined), [runtime]);
+  useEffect(() => (runtime ? startLifecycle(runtime) : undefined), [runtime]);
 
   return {
     runtime,

@@ -13,6 +13,7 @@ export async function createStore(services) {
       combineReducers(SLICE_REDUCERS),
       services.keyValueStorage,
     ),
+    preloadedState: { capabilities: { hasBilling: Boolean(services.billing) } },
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },

@@ -1,17 +1,25 @@
+import { accessSchema, accessSlice } from "./access/accessSlice";
 import { draftSchema, draftSlice } from "./draft/draftSlice";
 import { journeySlice } from "./journey/journeySlice";
 import { settingsSchema, settingsSlice } from "./settings/settingsSlice";
+import { skySchema, skySlice } from "./sky/skySlice";
 import { toastSlice } from "./toast/toastSlice";
 
 export const SLICE_REDUCERS = {
+  access: accessSlice.reducer,
+  // Constant: createStore preloads it from the services.
+  capabilities: (state = {}) => state,
   draft: draftSlice.reducer,
   journey: journeySlice.reducer,
   settings: settingsSlice.reducer,
+  sky: skySlice.reducer,
   toast: toastSlice.reducer,
 };
 
 /** The slices that redux-persist stores, each with the schema that validates it on load. */
 export const PERSISTED_SCHEMAS = {
+  access: accessSchema,
   draft: draftSchema,
   settings: settingsSchema,
+  sky: skySchema,
 };

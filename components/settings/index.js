@@ -1,1 +1,1 @@
-export { default as ThemePicker } from "./ThemePicker";
+export { default as ArticleSections } from "./ArticleSections";

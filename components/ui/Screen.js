@@ -1,4 +1,5 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import X from "lucide-react-native/icons/x";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useThemedStyles } from "../../context/AppearanceContext";
@@ -14,6 +15,7 @@ export default function Screen({
   title,
   subtitle,
   onBack,
+  onClose,
   headerCenter,
   headerRight,
   footer,
@@ -23,8 +25,9 @@ export default function Screen({
 }) {
   const insets = useSafeAreaInsets();
   const styles = useThemedStyles(buildStyles);
+  const hasHeader = Boolean(onBack ?? onClose);
   const heading = title ? (
-    <View style={[styles.heading, !onBack && styles.topHeading]}>
+    <View style={[styles.heading, !hasHeader && styles.topHeading]}>
       <Typography variant="title" level={1}>
         {title}
       </Typography>
@@ -34,9 +37,13 @@ export default function Screen({
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: insets.top }]}>
-      {onBack ? (
+      {hasHeader ? (
         <View style={styles.header}>
-          <RoundButton icon={ChevronLeft} label="Back" onPress={onBack} />
+          {onBack ? (
+            <RoundButton icon={ChevronLeft} label="Back" onPress={onBack} />
+          ) : (
+            <RoundButton icon={X} label="Close" onPress={onClose} />
+          )}
           {headerCenter}
           <View style={styles.headerRight}>{headerRight}</View>
         </View>

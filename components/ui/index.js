@@ -2,6 +2,7 @@ export { default as Button } from "./Button";
 export { default as Card } from "./Card";
 export { default as CheckCircle } from "./CheckCircle";
 export { default as ChoiceChips } from "./ChoiceChips";
+export { default as ChoiceGroup } from "./ChoiceGroup";
 export { default as ConfirmSheet } from "./ConfirmSheet";
 export { createLazyComponent } from "./createLazyComponent";
 export { default as ListGroup } from "./ListGroup";

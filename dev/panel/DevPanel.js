@@ -5,8 +5,10 @@ import { Button, Screen, Touchable } from "../../components/ui";
 import { useColors } from "../../context/AppearanceContext";
 import { layout, radii } from "../../src/design";
 import { useTestApi } from "../useTestApi";
+import BillingSection from "./BillingSection";
 import ClockSection from "./ClockSection";
 import SampleSection from "./SampleSection";
+import SkySection from "./SkySection";
 
 export default function DevPanel() {
   const colors = useColors();
@@ -29,6 +31,8 @@ export default function DevPanel() {
         <Screen title="Dev panel" footer={<Button label="Close dev panel" onPress={closePanel} />}>
           <ClockSection onDone={closePanel} />
           <SampleSection onDone={closePanel} />
+          <SkySection onDone={closePanel} />
+          <BillingSection onDone={closePanel} />
         </Screen>
       </SafeAreaProvider>
     </Modal>

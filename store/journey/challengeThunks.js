@@ -5,6 +5,7 @@ import { insertRows, updateRow } from "../../storage/rows";
 import { commitWrite } from "../commitWrite";
 import { challengeBegun, challengeChanged, journeyLoaded, missionChanged } from "./journeySlice";
 import { selectActiveDate, selectChallenge } from "./selectors";
+import { updateToday } from "./todayThunks";
 
 async function readJourney(connection) {
   const [appState, challenge] = await Promise.all([
@@ -62,6 +63,7 @@ export function beginChallenge(draft) {
     if (!(await dispatch(commitWrite({ write })))) return false;
     await dispatch(loadJourney());
     dispatch(challengeBegun());
+    await dispatch(updateToday());
     return true;
   };
 }

@@ -1,11 +1,13 @@
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
+import { isDateLocked } from "../../rules/access/access";
 import { listUnshownMisses } from "../../rules/challenge/misses";
 import { listActiveMissions } from "../../rules/challenge/missions";
 import { getTickRefusal } from "../../rules/challenge/ticks";
 import { listDoneDates, traceChallenge } from "../../rules/challenge/traceChallenge";
 import { buildTrail } from "../../rules/challenge/trail";
 import { getLaterDate } from "../../rules/dates";
+import { selectAccess } from "../access/selectors";
 import { applyTickChange } from "./journeySlice";
 
 const EMPTY_LIST = [];
@@ -61,6 +63,8 @@ export const selectTrace = createSelector(
     challenge && traceChallenge({ challenge, doneDates, tickDates, dateMarks, today }),
 );
 
+export const selectIsChallengeActive = (state) => selectTrace(state)?.status === "active";
+
 function areDayListsEqual(firstDays, secondDays) {
   return (
     firstDays.length === secondDays.length &&
@@ -92,6 +96,6 @@ export function selectTickRefusal(state, date, madeOn = selectToday(state)) {
     trace: selectTrace(state),
     date,
     madeOn,
-    isLocked: selectDateMarks(state).locked.includes(date),
+    isLocked: isDateLocked(selectAccess(state), date),
   });
 }

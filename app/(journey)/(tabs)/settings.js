@@ -1,13 +1,23 @@
 import Flag from "lucide-react-native/icons/flag";
-import { ThemePicker } from "../../../components/settings";
-import { ConfirmSheet, ListGroup, ListRow, Screen } from "../../../components/ui";
+import { ChoiceGroup, ConfirmSheet, ListGroup, ListRow, Screen } from "../../../components/ui";
 import { useSettingsController } from "../../../hooks/useSettingsController";
+
+const THEME_OPTIONS = [
+  { value: "system", label: "System" },
+  { value: "light", label: "Light" },
+  { value: "dark", label: "Dark" },
+];
 
 export default function SettingsScreen() {
   const settings = useSettingsController();
   return (
     <Screen title="Settings">
-      <ThemePicker theme={settings.theme} onChange={settings.changeTheme} />
+      <ChoiceGroup
+        title="Theme"
+        options={THEME_OPTIONS}
+        value={settings.theme}
+        onChange={settings.changeTheme}
+      />
       {settings.isActive ? (
         <ListGroup>
           <ListRow icon={Flag} label="End challenge" onPress={settings.requestEnd} />

@@ -1,0 +1,4 @@
+export { describePlan } from "./describePlan";
+export { default as PlanNotice } from "./PlanNotice";
+export { default as PlanOffer } from "./PlanOffer";
+export { default as PlanStatus } from "./PlanStatus";
