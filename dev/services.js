@@ -1,7 +1,9 @@
 import { createDeviceServices } from "../shell/deviceServices";
 import { getDevSetting, loadDevSettings, setDevSetting } from "./devSettings";
+import { devKeychain } from "./keychain";
 import { movableClock } from "./movableClock";
 import { createSandboxBilling } from "./sandboxBilling";
+import { scriptedVoice } from "./scriptedVoice";
 
 /** The device services, with a stand-in for each one that development needs to control. */
 export async function createDevServices() {
@@ -14,5 +16,7 @@ export async function createDevServices() {
       setSetting: setDevSetting,
     }),
     clock: movableClock,
+    secretStore: devKeychain,
+    speechRecognition: scriptedVoice,
   };
 }

@@ -4,7 +4,6 @@ import { useServices } from "../context/ServicesContext";
 import { selectChallenge } from "../store/journey/selectors";
 import { selectSkySettings, skyChanged } from "../store/sky/skySlice";
 import { changeLocation, enableDeviceLocation } from "../store/sky/skyThunks";
-import { navigateBack } from "./navigation";
 import { useAsyncAction } from "./useAsyncAction";
 import { useSky } from "./useSky";
 

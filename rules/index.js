@@ -1,1 +1,2 @@
 export { traceJourney } from "./challenge/traceJourney.js";
+export { skyAt } from "./sky/skyAt.js";

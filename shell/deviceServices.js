@@ -1,13 +1,20 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import { createBackend } from "../services/backend";
+import { cipher } from "../services/cipher";
 import { readCityIndex } from "../services/cityIndex";
 import { createClock } from "../services/clock";
+import { documents } from "../services/documents";
 import { haptics } from "../services/haptics";
 import { location } from "../services/location";
 import { logError } from "../services/logError";
+import { secretStore } from "../services/secretStore";
+import { sharing } from "../services/sharing";
+import { speechRecognition } from "../services/speechRecognition";
+import { speechSynthesis } from "../services/speechSynthesis";
 import { openSystemSettings } from "../services/systemSettings";
 import { openConnection } from "../storage/connection";
+import { mediaFiles } from "../storage/mediaFiles";
 
 /** The real implementation of every service. */
 export function createDeviceServices() {
@@ -15,14 +22,22 @@ export function createDeviceServices() {
     backend: createBackend({ baseUrl: process.env.EXPO_PUBLIC_BACKEND_URL }),
     // Without a Billing implementation nothing is sold and nothing locks. See docs/billing.md.
     billing: null,
+    cipher,
     clock: createClock(),
     createId: randomUUID,
+    documents,
     haptics,
     keyValueStorage: AsyncStorage,
+    loadMediaTools: () => import("../services/mediaTools"),
     location,
     logError,
+    mediaFiles,
     openConnection,
     openSystemSettings,
     readCityIndex,
+    secretStore,
+    sharing,
+    speechRecognition,
+    speechSynthesis,
   };
 }

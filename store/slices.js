@@ -1,16 +1,20 @@
 import { accessSchema, accessSlice } from "./access/accessSlice";
+import { backupSchema, backupSlice } from "./backup/backupSlice";
 import { draftSchema, draftSlice } from "./draft/draftSlice";
 import { journeySlice } from "./journey/journeySlice";
+import { mediaSlice } from "./media/mediaSlice";
 import { settingsSchema, settingsSlice } from "./settings/settingsSlice";
 import { skySchema, skySlice } from "./sky/skySlice";
 import { toastSlice } from "./toast/toastSlice";
 
 export const SLICE_REDUCERS = {
   access: accessSlice.reducer,
+  backup: backupSlice.reducer,
   // Constant: createStore preloads it from the services.
   capabilities: (state = {}) => state,
   draft: draftSlice.reducer,
   journey: journeySlice.reducer,
+  media: mediaSlice.reducer,
   settings: settingsSlice.reducer,
   sky: skySlice.reducer,
   toast: toastSlice.reducer,
@@ -19,6 +23,7 @@ export const SLICE_REDUCERS = {
 /** The slices that redux-persist stores, each with the schema that validates it on load. */
 export const PERSISTED_SCHEMAS = {
   access: accessSchema,
+  backup: backupSchema,
   draft: draftSchema,
   settings: settingsSchema,
   sky: skySchema,

@@ -5,6 +5,8 @@ import { refreshApp } from "../shell/lifecycle";
 import { createRuntime } from "../shell/runtime";
 import { selectActiveDate, selectMissionsOnDate, selectTrace } from "../store/journey/selectors";
 import { setTicks } from "../store/journey/tickThunks";
+import { createBackupServices } from "./backupServices";
+import { createMemoryMediaFiles } from "./memoryMediaFiles";
 import { createSqlConnection } from "./sqlConnection";
 import { createTestClock } from "./testClock";
 
@@ -20,11 +22,14 @@ export function createKeyValueStorage() {
 export async function createTestServices(now = "2027-01-12T09:00") {
   const connection = await createSqlConnection();
   return {
+    ...createBackupServices(),
+    backend: null,
     clock: createTestClock(now),
     connection,
     createId: randomUUID,
     keyValueStorage: createKeyValueStorage(),
     logError: jest.fn(),
+    mediaFiles: createMemoryMediaFiles(),
     openConnection: async () => connection,
     // An infinite gcTime schedules no timer that would outlive the test.
     queryClient: new QueryClient({

@@ -9,6 +9,7 @@ import BillingSection from "./BillingSection";
 import ClockSection from "./ClockSection";
 import SampleSection from "./SampleSection";
 import SkySection from "./SkySection";
+import VoiceSection from "./VoiceSection";
 
 export default function DevPanel() {
   const colors = useColors();
@@ -33,6 +34,7 @@ export default function DevPanel() {
           <SampleSection onDone={closePanel} />
           <SkySection onDone={closePanel} />
           <BillingSection onDone={closePanel} />
+          <VoiceSection />
         </Screen>
       </SafeAreaProvider>
     </Modal>

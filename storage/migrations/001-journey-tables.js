@@ -101,7 +101,9 @@ export default `
     createdAt TEXT NOT NULL
   );
 
-  -- The two tables below are local to the device: no copy or export includes them.
+  -- The tables below are local to the device: no copy or export includes them.
+  CREATE TABLE pendingFiles (path TEXT PRIMARY KEY NOT NULL) WITHOUT ROWID;
+
   CREATE TABLE processedEvents (id TEXT PRIMARY KEY NOT NULL) WITHOUT ROWID;
 
   CREATE TABLE healthDecisions (

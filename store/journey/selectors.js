@@ -72,7 +72,7 @@ function areDayListsEqual(firstDays, secondDays) {
   );
 }
 
-const selectDays = createSelector([selectTrace], (trace) => trace?.days ?? EMPTY_LIST, {
+export const selectDays = createSelector([selectTrace], (trace) => trace?.days ?? EMPTY_LIST, {
   memoize: lruMemoize,
   memoizeOptions: { resultEqualityCheck: areDayListsEqual },
 });
