@@ -1,0 +1,5 @@
+import { LogMissionPage } from "../../components/shortcuts";
+
+export default function LogMissionScreen() {
+  return <LogMissionPage />;
+}

@@ -1,0 +1,3 @@
+import { createLazyComponent } from "../ui";
+
+export const LogMissionPage = createLazyComponent(() => import("./LogMissionPage"));
