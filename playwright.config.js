@@ -1,5 +1,5 @@
 const { defineConfig } = require("@playwright/test");
-const { DEV_PORT, DEV_URL, RELEASE_PORT } = require("./e2e/support/ports");
+const { BACKEND_PORT, DEV_PORT, DEV_URL, RELEASE_PORT } = require("./e2e/support/ports");
 const { getLaunchOptions } = require("./scripts/chromium.cjs");
 
 function createStaticServer(directory, port) {
@@ -29,5 +29,10 @@ module.exports = defineConfig({
   webServer: [
     createStaticServer("dist/dev-web", DEV_PORT),
     createStaticServer("dist/web", RELEASE_PORT),
+    {
+      command: "node dev/server/serve.mjs",
+      env: { PORT: String(BACKEND_PORT) },
+      port: BACKEND_PORT,
+    },
   ],
 });
