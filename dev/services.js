@@ -2,20 +2,23 @@ import { createDeviceServices } from "../shell/deviceServices";
 import { getDevSetting, loadDevSettings, setDevSetting } from "./devSettings";
 import { devKeychain } from "./keychain";
 import { movableClock } from "./movableClock";
+import { recordingNotifier } from "./notifier";
 import { createSandboxBilling } from "./sandboxBilling";
 import { scriptedVoice } from "./scriptedVoice";
 
 /** The device services, with a stand-in for each one that development needs to control. */
 export async function createDevServices() {
   await loadDevSettings();
+  const deviceServices = createDeviceServices();
   return {
-    ...createDeviceServices(),
+    ...deviceServices,
     billing: createSandboxBilling({
       clock: movableClock,
       getSetting: getDevSetting,
       setSetting: setDevSetting,
     }),
     clock: movableClock,
+    notifier: deviceServices.notifier ?? recordingNotifier,
     secretStore: devKeychain,
     speechRecognition: scriptedVoice,
   };

@@ -1,5 +1,6 @@
 import { shallowEqual, useSelector } from "react-redux";
 import {
+  selectAmounts,
   selectMissionsOnDate,
   selectTickedMissionIds,
   selectTickRefusal,
@@ -9,6 +10,8 @@ import { useToggleMission } from "./useToggleMission";
 /** The props of a `Checklist` for `date` in the current challenge. */
 export function useChecklist(date) {
   return {
+    date,
+    amounts: useSelector(selectAmounts),
     missions: useSelector((state) => selectMissionsOnDate(state, date)),
     tickedIds: useSelector((state) => selectTickedMissionIds(state, date), shallowEqual),
     isReadOnly: useSelector((state) => selectTickRefusal(state, date) !== null),

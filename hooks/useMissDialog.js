@@ -1,46 +1,42 @@
+import { router } from "expo-router";
 import { shallowEqual, useDispatch, useSelector } from "react-redux";
 import { addDays } from "../rules/dates";
-import { markDates } from "../store/journey/dateMarkThunks";
+import { markShownToday } from "../store/journey/dateMarkThunks";
 import {
+  selectChallenge,
   selectTickRefusal,
   selectToday,
   selectTrace,
   selectUnshownMisses,
   selectUntickedMissions,
 } from "../store/journey/selectors";
-import { datesMarked } from "../store/journey/journeySlice";
-import { setTicks } from "../store/journey/tickThunks";
+import { reportRefusal, setTicks } from "../store/journey/tickThunks";
+
+const NO_MISSIONS = [];
+
+function selectDialogData(state) {
+  const misses = selectUnshownMisses(state);
+  const trace = selectTrace(state);
+  if (misses.length === 0 || trace.status === "ended") return null;
+  const yesterday = addDays(selectToday(state), -1);
+  const isYesterdayOpen = selectTickRefusal(state, yesterday) === null;
+  const untickedMissions = isYesterdayOpen ? selectUntickedMissions(state, yesterday) : NO_MISSIONS;
+  return { challenge: selectChallenge(state), misses, trace, untickedMissions, yesterday };
+}
 
 /** The props of `MissDialog`, or null if there is no miss to show. */
 export function useMissDialog() {
   const dispatch = useDispatch();
-  const today = useSelector(selectToday);
-  const yesterday = addDays(today, -1);
-  const misses = useSelector(selectUnshownMisses);
-  const isEnded = useSelector((state) => selectTrace(state).status === "ended");
-  const isYesterdayOpen = useSelector((state) => selectTickRefusal(state, yesterday) === null);
-  const untickedMissions = useSelector(
-    (state) => selectUntickedMissions(state, yesterday),
-    shallowEqual,
-  );
+  const data = useSelector(selectDialogData, shallowEqual);
+  if (data === null) return null;
 
-  async function dismissDialog() {
-    const isSaved = await dispatch(markDates("missShown", [today]));
-    // The dialog must close even if the write is rolled back; it then returns on the next launch.
-    if (!isSaved) dispatch(datesMarked({ kind: "missShown", dates: [today] }));
-  }
-
-  function finishYesterday() {
-    const missionIds = untickedMissions.map(({ id }) => id);
-    return dispatch(setTicks({ missionIds, date: yesterday, isTicked: true }));
-  }
-
-  if (misses.length === 0 || isEnded) return null;
+  const closeDialog = () => dispatch(markShownToday("missShown"));
+  const missionIds = data.untickedMissions.map(({ id }) => id);
   return {
-    misses,
-    yesterday,
-    untickedMissions: isYesterdayOpen ? untickedMissions : [],
-    onFinishYesterday: finishYesterday,
-    onClose: dismissDialog,
+    ...data,
+    onFinishYesterday: () =>
+      dispatch(reportRefusal(setTicks({ missionIds, date: data.yesterday, isTicked: true }))),
+    onNavigate: (href) => closeDialog().then(() => router.navigate(href)),
+    onClose: closeDialog,
   };
 }

@@ -1,26 +1,42 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
-import { endChallenge } from "../store/journey/challengeThunks";
-import { selectTrace } from "../store/journey/selectors";
-import { selectTheme, themeChanged } from "../store/settings/settingsSlice";
+import { selectPlan } from "../store/access/selectors";
+import { selectBackupStatusLabel } from "../store/backup/selectors";
+import { endChallenge, updateChallenge } from "../store/journey/challengeThunks";
+import { selectChallenge, selectIsChallengeActive } from "../store/journey/selectors";
+import { selectAreRemindersOn, selectTheme, themeChanged } from "../store/settings/settingsSlice";
+import { selectLocation } from "../store/sky/skySlice";
 
 export function useSettingsController() {
   const dispatch = useDispatch();
-  const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
+  const [sheetName, setSheetName] = useState(null);
+  const closeSheet = () => setSheetName(null);
+
+  async function renameChallenge(title) {
+    if (await dispatch(updateChallenge({ title }))) closeSheet();
+  }
 
   async function confirmEnd() {
-    setIsConfirmingEnd(false);
+    closeSheet();
     if (await dispatch(endChallenge())) router.navigate("/");
   }
 
   return {
+    challenge: useSelector(selectChallenge),
+    isActive: useSelector(selectIsChallengeActive),
     theme: useSelector(selectTheme),
+    statuses: {
+      areRemindersOn: useSelector(selectAreRemindersOn),
+      backupLabel: useSelector(selectBackupStatusLabel),
+      location: useSelector(selectLocation),
+      plan: useSelector(selectPlan),
+    },
+    sheetName,
     changeTheme: (theme) => dispatch(themeChanged(theme)),
-    isActive: useSelector((state) => selectTrace(state).status === "active"),
-    isConfirmingEnd,
-    requestEnd: () => setIsConfirmingEnd(true),
-    cancelEnd: () => setIsConfirmingEnd(false),
+    openSheet: setSheetName,
+    closeSheet,
+    renameChallenge,
     confirmEnd,
   };
 }

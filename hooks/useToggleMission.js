@@ -1,10 +1,8 @@
 import { useCallback } from "react";
 import { useStore } from "react-redux";
-import { TICK_REFUSAL_MESSAGES } from "../constants/messages";
 import { useServices } from "../context/ServicesContext";
 import { selectTickedMissionIds, selectUntickedMissions } from "../store/journey/selectors";
-import { setTicks } from "../store/journey/tickThunks";
-import { toastShown } from "../store/toast/toastSlice";
+import { reportRefusal, setTicks } from "../store/journey/tickThunks";
 
 /** Returns a stable callback that toggles a mission on `date`, the date on screen. */
 export function useToggleMission(date) {
@@ -12,16 +10,14 @@ export function useToggleMission(date) {
   const { haptics } = useServices();
 
   return useCallback(
-    async (missionId) => {
+    (missionId) => {
       // Read from the store, not from props: a second tap can arrive before the next render.
       const state = store.getState();
       const isTicked = !selectTickedMissionIds(state, date).includes(missionId);
       if (isTicked && selectUntickedMissions(state, date).length === 1) haptics.playDayDone();
       else haptics.playTick();
 
-      const result = await store.dispatch(setTicks({ missionIds: [missionId], date, isTicked }));
-      if (result.status === "refused")
-        store.dispatch(toastShown(TICK_REFUSAL_MESSAGES[result.reason]));
+      store.dispatch(reportRefusal(setTicks({ missionIds: [missionId], date, isTicked })));
     },
     [date, haptics, store],
   );

@@ -8,6 +8,7 @@ import { documents } from "../services/documents";
 import { haptics } from "../services/haptics";
 import { location } from "../services/location";
 import { logError } from "../services/logError";
+import { createNotifier } from "../services/notifier";
 import { secretStore } from "../services/secretStore";
 import { sharing } from "../services/sharing";
 import { speechRecognition } from "../services/speechRecognition";
@@ -32,6 +33,7 @@ export function createDeviceServices() {
     location,
     logError,
     mediaFiles,
+    notifier: createNotifier(),
     openConnection,
     openSystemSettings,
     readCityIndex,

@@ -1,6 +1,7 @@
 import { hideAsync } from "expo-splash-screen";
 import { useCallback, useEffect, useState } from "react";
 import { logError } from "../services/logError";
+import { runAfterPaint } from "../utils/scheduling";
 import { loadFonts } from "./fonts";
 import { refreshApp, startLifecycle } from "./lifecycle";
 
@@ -8,6 +9,10 @@ async function startApp(runtimeLoader) {
   try {
     const [runtime] = await Promise.all([runtimeLoader.loadRuntime(), loadFonts()]);
     await refreshApp(runtime);
+    // Followers live as long as the process, like the store that they follow.
+    runAfterPaint(() =>
+      import("./followers").then(({ startFollowers }) => startFollowers(runtime)).catch(logError),
+    );
     return { runtime, error: null };
   } catch (error) {
     logError(error);

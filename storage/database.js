@@ -1,3 +1,4 @@
+import { createTaskQueue } from "../utils/taskQueue";
 import { migrateDatabase } from "./migrations";
 
 /**
@@ -8,14 +9,7 @@ export async function openDatabase(connection) {
   await migrateDatabase(connection);
   await connection.execAsync("PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL");
 
-  let queueTail = Promise.resolve();
-
-  function enqueueTask(task) {
-    const result = queueTail.then(task);
-    // The caller handles the rejection through `result`; the queue continues regardless.
-    queueTail = result.catch(() => {});
-    return result;
-  }
+  const enqueueTask = createTaskQueue();
 
   async function runTransaction(task) {
     let result;

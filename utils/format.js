@@ -6,6 +6,11 @@ export function formatDate(date, pattern = "d MMMM") {
   return format(parseISO(date), pattern);
 }
 
+export function formatDateRange(firstDate, lastDate) {
+  const lastText = formatDate(lastDate, "d MMM yyyy");
+  return firstDate === lastDate ? lastText : `${formatDate(firstDate, "d MMM")} to ${lastText}`;
+}
+
 /** Formats `count` with its noun: "1 day", "3 days". */
 export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count} ${count === 1 ? singular : plural}`;

@@ -1,8 +1,8 @@
-/** Runs `callback` after the next frame has been painted. Returns a function that cancels it. */
-export function runAfterPaint(callback) {
+/** Runs `callback` `delayMs` after the next frame is painted. Returns a function that cancels it. */
+export function runAfterPaint(callback, delayMs = 0) {
   let timeoutId;
   const frameId = requestAnimationFrame(() => {
-    timeoutId = setTimeout(callback, 0);
+    timeoutId = setTimeout(callback, delayMs);
   });
   return () => {
     cancelAnimationFrame(frameId);

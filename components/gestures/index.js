@@ -3,3 +3,4 @@
 // start-up bundle, so a second entry point would put these libraries before the first screen.
 export { default as CompareSlider } from "./CompareSlider";
 export { default as ModalSheet } from "./ModalSheet";
+export { default as SwipeArea } from "./SwipeArea";

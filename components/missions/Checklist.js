@@ -1,17 +1,19 @@
 import { StyleSheet, View } from "react-native";
+import { listMissionAmounts, sumAmounts } from "../../rules/challenge/amounts";
 import { spacing } from "../../src/design";
 import MissionRow from "./MissionRow";
 
-export default function Checklist({ missions, tickedIds, isReadOnly, onToggle }) {
+export default function Checklist({ date, missions, tickedIds, amounts, ...rowProps }) {
   return (
     <View style={styles.list}>
       {missions.map((mission) => (
         <MissionRow
           key={mission.id}
+          {...rowProps}
           mission={mission}
+          date={date}
           isTicked={tickedIds.includes(mission.id)}
-          isReadOnly={isReadOnly}
-          onToggle={onToggle}
+          amountTotal={sumAmounts(listMissionAmounts(amounts, mission, date))}
         />
       ))}
     </View>

@@ -1,4 +1,3 @@
 export { describePlan } from "./describePlan";
-export { default as PlanNotice } from "./PlanNotice";
 export { default as PlanOffer } from "./PlanOffer";
 export { default as PlanStatus } from "./PlanStatus";

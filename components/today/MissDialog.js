@@ -14,6 +14,7 @@ export default function MissDialog({
   trace,
   untickedMissions,
   onFinishYesterday,
+  onNavigate,
   onClose,
 }) {
   const [isReviewing, setIsReviewing] = useState(false);
@@ -58,6 +59,24 @@ export default function MissDialog({
           onPress={() => setIsReviewing(true)}
         />
       ) : null}
+      <View style={styles.links}>
+        {trace.status === "active" ? (
+          <Button
+            label="Plan a rest"
+            variant="plain"
+            isCompact
+            onPress={() => onNavigate("/rest")}
+          />
+        ) : null}
+        {copy.policy === "grace" ? (
+          <Button
+            label="Make it a postcard"
+            variant="plain"
+            isCompact
+            onPress={() => onNavigate("/postcards?template=forgiven")}
+          />
+        ) : null}
+      </View>
     </>
   );
   return (
@@ -71,5 +90,6 @@ export default function MissDialog({
 }
 
 const styles = StyleSheet.create({
+  links: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
   vignette: { borderRadius: radii.lg, overflow: "hidden" },
 });

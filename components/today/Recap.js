@@ -1,17 +1,37 @@
-import { formatCount } from "../../utils/format";
+import { router } from "expo-router";
+import Mail from "lucide-react-native/icons/mail";
+import { useRecap } from "../../hooks/useRecap";
+import { formatDateRange } from "../../utils/format";
+import { Figures } from "../progress";
 import { Button, Typography } from "../ui";
 
-export default function Recap({ trace, onWalkAgain }) {
-  const doneCount = trace.days.filter(({ state }) => state === "done").length;
+export default function Recap() {
+  const { challenge, isCompleted, lastDate, statistics, walkAgain } = useRecap();
   return (
     <>
       <Typography variant="title" level={2} align="center">
-        {trace.status === "completed" ? "You walked all the way" : "This walk is at rest"}
+        {isCompleted ? "You walked all the way" : "This walk is at rest"}
       </Typography>
       <Typography tone="textMuted" align="center">
-        {formatCount(doneCount, "day")} walked, and every one is kept.
+        {challenge.title}
+        {"\n"}
+        {formatDateRange(challenge.startDate, lastDate)}
       </Typography>
-      <Button label="Walk again" onPress={onWalkAgain} />
+      <Figures statistics={statistics} />
+      <Button label="Walk again" onPress={walkAgain} />
+      {isCompleted ? (
+        <Button
+          label="Your finish postcard"
+          icon={Mail}
+          variant="secondary"
+          onPress={() => router.navigate("/postcards?template=finish")}
+        />
+      ) : null}
+      <Button
+        label="Choose new missions"
+        variant="plain"
+        onPress={() => router.push("/setup/guide")}
+      />
     </>
   );
 }

@@ -1,11 +1,114 @@
-import { DAY_STATE_LABELS } from "../../constants/dayStates";
-import { Checklist } from "../missions";
-import { Sheet } from "../ui";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import NotebookPen from "lucide-react-native/icons/notebook-pen";
+import { StyleSheet, View } from "react-native";
+import { DAY_STATE_DESCRIPTIONS, DAY_STATE_LABELS } from "../../constants/dayStates";
+import { getLandmarkAt } from "../../scenes/catalog";
+import { spacing } from "../../src/design";
+import { formatDate } from "../../utils/format";
+import { Button, Card, RoundButton, Sheet, TextField, Typography } from "../ui";
+import { useNoteEditor } from "./useNoteEditor";
 
-export default function DaySheet({ step, checklist, onClose }) {
+/** `children` is the day's checklist. */
+export default function DaySheet({
+  challenge,
+  day,
+  isFuture,
+  previousDate,
+  nextDate,
+  note,
+  onSaveNote,
+  onSelectDate,
+  onClose,
+  children,
+}) {
+  const editor = useNoteEditor({ note, onSaveNote });
+  const title = `Day ${day.dayIndex}`;
+  const subtitle = `${formatDate(day.date, "EEEE d MMMM")} · ${getLandmarkAt(challenge.sceneId, day.dayIndex).name}`;
+
+  if (editor.text !== null) {
+    const editorFooter = (
+      <>
+        <Button label="Save note" disabled={editor.error !== null} onPress={editor.saveText} />
+        <Button label="Discard changes" variant="plain" onPress={editor.discardText} />
+      </>
+    );
+    return (
+      <Sheet
+        title={title}
+        subtitle={subtitle}
+        footer={editorFooter}
+        hasUnsavedInput
+        onClose={editor.saveText}
+      >
+        <TextField
+          label="Note"
+          autoFocus
+          multiline
+          value={editor.text}
+          error={editor.error}
+          onChangeText={editor.changeText}
+          style={styles.noteInput}
+        />
+      </Sheet>
+    );
+  }
+
+  const footer = (
+    <View style={styles.navigation}>
+      <RoundButton
+        icon={ChevronLeft}
+        label="Previous day"
+        background="control"
+        disabled={!previousDate}
+        onPress={() => onSelectDate(previousDate)}
+      />
+      {isFuture ? null : (
+        <Button
+          label={note ? "Edit note" : "Add a note"}
+          icon={NotebookPen}
+          variant="secondary"
+          isCompact
+          onPress={editor.startEditing}
+          style={styles.noteButton}
+        />
+      )}
+      <RoundButton
+        icon={ChevronRight}
+        label="Next day"
+        background="control"
+        disabled={!nextDate}
+        onPress={() => onSelectDate(nextDate)}
+      />
+    </View>
+  );
   return (
-    <Sheet title={`Day ${step.dayIndex}`} subtitle={DAY_STATE_LABELS[step.state]} onClose={onClose}>
-      {step.date ? <Checklist {...checklist} /> : null}
+    <Sheet title={title} subtitle={subtitle} footer={footer} onClose={onClose}>
+      <View style={styles.state}>
+        <Typography tone="textMuted" style={styles.stateText}>
+          <Typography variant="action">{DAY_STATE_LABELS[day.state]}.</Typography>{" "}
+          {DAY_STATE_DESCRIPTIONS[day.state]}
+        </Typography>
+      </View>
+      {isFuture ? null : children}
+      {note ? (
+        <Card>
+          <Typography variant="quote">{note}</Typography>
+        </Card>
+      ) : null}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  state: { alignItems: "center", flexDirection: "row", gap: spacing.md },
+  stateText: { flex: 1 },
+  navigation: {
+    alignItems: "center",
+    flexDirection: "row",
+    gap: spacing.sm,
+    justifyContent: "space-between",
+  },
+  noteButton: { flexShrink: 1 },
+  noteInput: { maxHeight: 200, minHeight: 140 },
+});

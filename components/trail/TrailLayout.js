@@ -1,29 +1,32 @@
 import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useThemedStyles } from "../../context/AppearanceContext";
 import { spacing } from "../../src/design";
-import { formatCount, formatDate } from "../../utils/format";
 import { TrailMap } from "../scene";
 import { Typography } from "../ui";
 
-export default function TrailLayout({ challenge, trace, trail, onStepPress, children }) {
+/** The map above a summary bar. Set `hasBottomInset` where no tab bar lies beneath it. */
+export default function TrailLayout({
+  map,
+  headline,
+  detail,
+  actions,
+  hasBottomInset = false,
+  children,
+}) {
+  const insets = useSafeAreaInsets();
   const styles = useThemedStyles(buildStyles);
-  const graceRemaining = challenge.graceAllowance - trace.graceUsed;
   return (
-    <View style={styles.page}>
-      <TrailMap
-        title="Your trail"
-        sceneId={challenge.sceneId}
-        trail={trail}
-        dayIndex={trace.dayIndex}
-        onStepPress={onStepPress}
-      />
-      <View style={styles.summary}>
-        <Typography variant="label">Finish on {formatDate(trace.endDate)}</Typography>
-        {challenge.policy === "grace" ? (
-          <Typography variant="label">
-            {formatCount(graceRemaining, "forgiven day")} left
+    <View style={[styles.page, hasBottomInset && { paddingBottom: insets.bottom }]}>
+      <TrailMap {...map} />
+      <View style={styles.bar}>
+        <View style={styles.texts}>
+          <Typography variant="bodyStrong">{headline}</Typography>
+          <Typography variant="detail" tone="textMuted">
+            {detail}
           </Typography>
-        ) : null}
+        </View>
+        <View style={styles.actions}>{actions}</View>
       </View>
       {children}
     </View>
@@ -33,6 +36,15 @@ export default function TrailLayout({ challenge, trace, trail, onStepPress, chil
 function buildStyles(colors) {
   return StyleSheet.create({
     page: { backgroundColor: colors.page, flex: 1 },
-    summary: { flexDirection: "row", justifyContent: "space-between", padding: spacing.lg },
+    bar: {
+      alignItems: "center",
+      flexDirection: "row",
+      flexWrap: "wrap",
+      gap: spacing.sm,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.sm,
+    },
+    texts: { flexGrow: 1, flexShrink: 1 },
+    actions: { flexDirection: "row", gap: spacing.sm },
   });
 }

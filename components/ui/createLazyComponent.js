@@ -2,11 +2,11 @@ import { useEffect, useState } from "react";
 import { runAfterPaint } from "../../utils/scheduling";
 
 /**
- * Wraps an export of a dynamically imported module. The import starts after the first paint, and
- * the `fallback` prop renders until it resolves. React.lazy is not used because React delays the
- * reveal of suspended content by up to 300 ms.
+ * Wraps an export of a dynamically imported module. The import starts `delayMs` after the first
+ * paint, and the `fallback` prop renders until it resolves. React.lazy is not used because React
+ * delays the reveal of suspended content by up to 300 ms.
  */
-export function createLazyComponent(importModule, exportName = "default") {
+export function createLazyComponent(importModule, exportName = "default", { delayMs = 0 } = {}) {
   let cachedModule = null;
 
   async function loadModule() {
@@ -19,11 +19,13 @@ export function createLazyComponent(importModule, exportName = "default") {
 
     useEffect(() => {
       if (module) return undefined;
-      return runAfterPaint(() =>
-        loadModule().then(
-          (loadedModule) => setResult({ module: loadedModule }),
-          (importError) => setResult({ error: importError }),
-        ),
+      return runAfterPaint(
+        () =>
+          loadModule().then(
+            (loadedModule) => setResult({ module: loadedModule }),
+            (importError) => setResult({ error: importError }),
+          ),
+        delayMs,
       );
     }, [module]);
 

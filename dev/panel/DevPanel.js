@@ -7,6 +7,7 @@ import { layout, radii } from "../../src/design";
 import { useTestApi } from "../useTestApi";
 import BillingSection from "./BillingSection";
 import ClockSection from "./ClockSection";
+import ReminderSection from "./ReminderSection";
 import SampleSection from "./SampleSection";
 import SkySection from "./SkySection";
 import VoiceSection from "./VoiceSection";
@@ -35,6 +36,7 @@ export default function DevPanel() {
           <SkySection onDone={closePanel} />
           <BillingSection onDone={closePanel} />
           <VoiceSection />
+          <ReminderSection />
         </Screen>
       </SafeAreaProvider>
     </Modal>

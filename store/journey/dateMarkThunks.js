@@ -2,7 +2,7 @@ import { deleteDateMarks } from "../../storage/challengeQueries";
 import { insertRows } from "../../storage/rows";
 import { commitWrite } from "../commitWrite";
 import { datesMarked, datesUnmarked } from "./journeySlice";
-import { selectChallenge } from "./selectors";
+import { selectChallenge, selectToday } from "./selectors";
 
 /** Stores a mark of `kind` on `dates` of the current challenge. Resolves to false on error. */
 export function markDates(kind, dates) {
@@ -19,6 +19,14 @@ export function markDates(kind, dates) {
         actions: [datesMarked({ kind, dates: newDates })],
       }),
     );
+  };
+}
+
+/** Records that a one-time dialog was shown. On a write error it stays closed until a restart. */
+export function markShownToday(kind) {
+  return async (dispatch, getState) => {
+    const dates = [selectToday(getState())];
+    if (!(await dispatch(markDates(kind, dates)))) dispatch(datesMarked({ kind, dates }));
   };
 }
 

@@ -46,6 +46,10 @@ export const journeySlice = createSlice({
         state.missions.find((mission) => mission.id === id),
         changes,
       );
+      state.missions.sort((first, second) => first.sortOrder - second.sortOrder);
+    },
+    missionAdded(state, { payload: mission }) {
+      state.missions.push(mission);
     },
     tickRequested(state, { payload: change }) {
       state.pendingTicks.push(change);
@@ -84,6 +88,7 @@ export const {
   datesMarked,
   datesUnmarked,
   journeyLoaded,
+  missionAdded,
   missionChanged,
   noteChanged,
   tickRequested,

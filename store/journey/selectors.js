@@ -3,6 +3,7 @@ import { shallowEqual } from "react-redux";
 import { isDateLocked } from "../../rules/access/access";
 import { listUnshownMisses } from "../../rules/challenge/misses";
 import { listActiveMissions } from "../../rules/challenge/missions";
+import { projectFutureDays } from "../../rules/challenge/rest";
 import { getTickRefusal } from "../../rules/challenge/ticks";
 import { listDoneDates, traceChallenge } from "../../rules/challenge/traceChallenge";
 import { buildTrail } from "../../rules/challenge/trail";
@@ -44,6 +45,11 @@ export const selectMissionsOnDate = createSelector(
   listActiveMissions,
 );
 
+/** The missions that have not been removed, including those that start tomorrow. */
+export const selectOngoingMissions = createSelector([selectMissions], (missions) =>
+  missions.filter(({ activeUntil }) => activeUntil === null),
+);
+
 export const selectUntickedMissions = createSelector(
   [selectMissionsOnDate, selectTickedMissionIds],
   (missions, tickedIds) => missions.filter(({ id }) => !tickedIds.includes(id)),
@@ -81,6 +87,17 @@ export const selectDays = createSelector([selectTrace], (trace) => trace?.days ?
 export const selectTrail = createSelector([selectDays], (days) =>
   days.length > 0 ? buildTrail(days) : null,
 );
+
+export const selectFutureDays = createSelector(
+  [selectDays, selectIsChallengeActive, (state) => state.journey.dateMarks.rest],
+  (days, isActive, restDates) =>
+    isActive ? projectFutureDays(days.at(-1), restDates) : EMPTY_LIST,
+);
+
+/** The expected last date, counting planned rest days, or the actual one once it has passed. */
+export function selectFinishDate(state) {
+  return (selectFutureDays(state).at(-1) ?? selectDays(state).at(-1)).date;
+}
 
 export const selectUnshownMisses = createSelector(
   [selectDays, (state) => state.journey.dateMarks.missShown, selectToday],

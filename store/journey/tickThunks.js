@@ -1,5 +1,7 @@
+import { TICK_REFUSAL_MESSAGES } from "../../constants/messages";
 import { writeTicks } from "../../storage/tickQueries";
 import { commitWrite } from "../commitWrite";
+import { toastShown } from "../toast/toastSlice";
 import { tickRequested, tickSettled } from "./journeySlice";
 import { selectChallenge, selectMissionsOnDate, selectTickRefusal } from "./selectors";
 
@@ -38,5 +40,14 @@ export function setTicks({ missionIds, date, isTicked, source = "tap", madeOn, a
     );
     dispatch(tickSettled({ isCommitted }));
     return { status: isCommitted ? "saved" : "error" };
+  };
+}
+
+/** Runs `thunk`, which resolves like `setTicks`, and shows a toast if it is refused. */
+export function reportRefusal(thunk) {
+  return async (dispatch) => {
+    const result = await dispatch(thunk);
+    if (result.status === "refused") dispatch(toastShown(TICK_REFUSAL_MESSAGES[result.reason]));
+    return result;
   };
 }

@@ -1,16 +1,34 @@
-import { MissDialog, Recap, TodayLayout, TodayMissions } from "../../../components/today";
+import {
+  MissDialog,
+  Recap,
+  TodayExtras,
+  TodayLayout,
+  TodayMissions,
+  WaitingNotice,
+} from "../../../components/today";
 import { useTodayController } from "../../../hooks/useTodayController";
 
 export default function TodayScreen() {
-  const { challenge, checklist, missDialog, openSetup, tickRefusal, trace, trail } =
-    useTodayController();
+  const {
+    date,
+    day,
+    hasChecklist,
+    invitation,
+    isActive,
+    missDialog,
+    scene,
+    trialDaysLeft,
+    waitingReason,
+  } = useTodayController();
   return (
-    <TodayLayout sceneId={challenge.sceneId} trail={trail} dayIndex={trace.dayIndex}>
-      {trace.status !== "active" ? <Recap trace={trace} onWalkAgain={openSetup} /> : null}
-      {tickRefusal !== "finished" ? (
-        <TodayMissions checklist={checklist} tickRefusal={tickRefusal} />
+    <TodayLayout {...scene}>
+      {isActive ? null : <Recap />}
+      {waitingReason ? <WaitingNotice reason={waitingReason} /> : null}
+      {hasChecklist ? <TodayMissions date={date} /> : null}
+      {hasChecklist ? (
+        <TodayExtras day={day} trialDaysLeft={trialDaysLeft} invitation={invitation} />
       ) : null}
-      {missDialog ? <MissDialog {...missDialog} challenge={challenge} trace={trace} /> : null}
+      {missDialog ? <MissDialog {...missDialog} /> : null}
     </TodayLayout>
   );
 }

@@ -1,5 +1,5 @@
-import Flag from "lucide-react-native/icons/flag";
-import { ChoiceGroup, ConfirmSheet, ListGroup, ListRow, Screen } from "../../../components/ui";
+import { ChallengeGroup, LinkGroups, RenameSheet } from "../../../components/settings";
+import { Button, ChoiceGroup, ConfirmSheet, Screen } from "../../../components/ui";
 import { useSettingsController } from "../../../hooks/useSettingsController";
 
 const THEME_OPTIONS = [
@@ -8,29 +8,44 @@ const THEME_OPTIONS = [
   { value: "dark", label: "Dark" },
 ];
 
-export default function SettingsScreen() {
+export default function SettingsTab() {
   const settings = useSettingsController();
   return (
     <Screen title="Settings">
+      <ChallengeGroup
+        challenge={settings.challenge}
+        isActive={settings.isActive}
+        onRename={() => settings.openSheet("rename")}
+      />
       <ChoiceGroup
         title="Theme"
         options={THEME_OPTIONS}
         value={settings.theme}
         onChange={settings.changeTheme}
       />
+      <LinkGroups {...settings.statuses} />
       {settings.isActive ? (
-        <ListGroup>
-          <ListRow icon={Flag} label="End challenge" onPress={settings.requestEnd} />
-        </ListGroup>
+        <Button
+          label="End challenge"
+          variant="secondary"
+          onPress={() => settings.openSheet("end")}
+        />
       ) : null}
-      {settings.isConfirmingEnd ? (
+      {settings.sheetName === "rename" ? (
+        <RenameSheet
+          title={settings.challenge.title}
+          onSave={settings.renameChallenge}
+          onClose={settings.closeSheet}
+        />
+      ) : null}
+      {settings.sheetName === "end" ? (
         <ConfirmSheet
           title="End this challenge?"
-          message="Every day you walked is kept. You can begin a new challenge whenever you like."
+          message="It can’t be taken up again, but every day you walked is kept. You can begin a new challenge whenever you like."
           confirmLabel="End challenge"
           cancelLabel="Keep walking"
           onConfirm={settings.confirmEnd}
-          onClose={settings.cancelEnd}
+          onClose={settings.closeSheet}
         />
       ) : null}
     </Screen>

@@ -1,13 +1,33 @@
-import { DaySheet, TrailLayout } from "../../../components/trail";
+import { router } from "expo-router";
+import { DayChecklist, DaySheet, describeTrail, TrailLayout } from "../../../components/trail";
+import { Button } from "../../../components/ui";
 import { useTrailController } from "../../../hooks/useTrailController";
 
 export default function TrailScreen() {
-  const { challenge, checklist, closeDay, selectDay, selectedStep, trace, trail } =
-    useTrailController();
+  const { map, sheet, summary } = useTrailController();
+  const actions = (
+    <>
+      {summary.status === "active" ? (
+        <Button label="Rest" variant="secondary" isCompact onPress={() => router.push("/rest")} />
+      ) : null}
+      <Button
+        label="Progress"
+        variant="secondary"
+        isCompact
+        onPress={() => router.push("/progress")}
+      />
+    </>
+  );
   return (
-    <TrailLayout challenge={challenge} trace={trace} trail={trail} onStepPress={selectDay}>
-      {selectedStep ? (
-        <DaySheet step={selectedStep} checklist={checklist} onClose={closeDay} />
+    <TrailLayout
+      map={{ title: "Your trail", ...map }}
+      {...describeTrail(summary)}
+      actions={actions}
+    >
+      {sheet ? (
+        <DaySheet {...sheet}>
+          <DayChecklist date={sheet.day.date} />
+        </DaySheet>
       ) : null}
     </TrailLayout>
   );

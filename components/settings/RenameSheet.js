@@ -1,0 +1,31 @@
+import { useState } from "react";
+import { validateTitle } from "../../rules/challenge/title";
+import { TITLE_ERROR_MESSAGES } from "../../rules/challenge/validationMessages";
+import { Button, Sheet, TextField } from "../ui";
+
+export default function RenameSheet({ title, onSave, onClose }) {
+  const [text, setText] = useState(title);
+  const error = TITLE_ERROR_MESSAGES[validateTitle(text.trim())];
+
+  function saveTitle() {
+    if (!error) onSave(text.trim());
+  }
+
+  return (
+    <Sheet
+      title="Rename"
+      footer={<Button label="Save" disabled={Boolean(error)} onPress={saveTitle} />}
+      hasUnsavedInput={text !== title}
+      onClose={onClose}
+    >
+      <TextField
+        label="Challenge name"
+        returnKeyType="done"
+        value={text}
+        error={error}
+        onChangeText={setText}
+        onSubmitEditing={saveTitle}
+      />
+    </Sheet>
+  );
+}
