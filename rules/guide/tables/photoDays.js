@@ -1,0 +1,68 @@
+// Phrases that name photo days. See ../phrases.js for the syntax of a phrase list.
+
+/** Indexed by weekday, from Sunday. */
+export const WEEKDAY_PHRASES = [
+  "sun(days?)?",
+  "mon(days?)?",
+  "tue(s|sdays?)?",
+  "wed(s|nesdays?)?",
+  "thu(r|rs|rsdays?)?",
+  "fri(days?)?",
+  "sat(urdays?)?",
+];
+
+export const WEEKDAY_GROUPS = [
+  { weekdays: [1, 3, 5], phrases: "mwf" },
+  { weekdays: [6, 0], phrases: "week ?ends?" },
+  {
+    weekdays: [1, 2, 3, 4, 5],
+    phrases: "week ?(days?|nights?), work(ing)? ?days?, during the week",
+  },
+];
+
+const EVERY = "(every|each|any)( single)?";
+const ONE_PER = "(once|1|1 time|photo|picture|pic|selfie) (a|per|every|each|/)";
+
+/** Tried in order. `interval` is in days. */
+export const INTERVALS = [
+  { interval: 14, phrases: "fortnight(ly)?, bi ?weekly, (every (other|2)|alternate) weeks?" },
+  {
+    interval: 2,
+    phrases: `(every other|alternate|alternating) (days?|mornings?|evenings?|nights?),
+      day on ([,] )?(1 )?day off`,
+  },
+  { interval: 7, phrases: `weekly, ${EVERY} week, ${ONE_PER} week, 1 x (a |per |/ )?week` },
+  { interval: 30, phrases: `monthly, ${EVERY} month, ${ONE_PER} month` },
+  {
+    interval: 1,
+    phrases: `daily, nightly, everyday, ${EVERY}( \\w+)? (day|morning|evening|night), ${ONE_PER} day,
+      all (of )?(the )?(75( days)?|days|them), 7 days a week, always, all the time`,
+  },
+];
+
+/** Days named by their position in the challenge. */
+export const NAMED_DAYS = [
+  { dayIndexes: [1, 75], phrases: "before (and|&|/) (an )?after" },
+  {
+    dayIndexes: [1],
+    phrases: "first(?! thing), (the|at|^) ?(very )?(start|beginning), start(?= and| ,| &), today",
+  },
+  { dayIndexes: [38], phrases: "halfway, 0\\.5 way, middle, midpoint, midway" },
+  { dayIndexes: [75], phrases: "last, final, end, finish, when im (done|finished)" },
+  { dayIndexes: [1, 25, 50, 75], phrases: "milestones?" },
+];
+
+export const ORDINALS = `second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth
+  thirteenth fourteenth fifteenth`.split(/\s+/);
+
+export const EXCEPTION_MARKERS = `except( for)?, but not, apart from, other than, excluding, besides,
+  (?<=day |daily )but(?! only| just), minus, (but )?skip(ping)?(?! (the )?(photo|pic|it|that))`;
+
+export const REFUSALS = `no(?! idea| clue| preference| problem), nope, nah, none, never, skip, pass,
+  without, rather not, not (really|for me|interested|now|this time|at all|bothered|necessary|needed|keen|taking|doing),
+  (dont|do not|wont) (really )?(want|need|like|do|take|bother|think so|be taking), im (good|fine|ok|okay),
+  leave (it|that|them|the \\w+) out, forget (it|the), hate, 0`;
+
+/** Phrases that name no particular days, or that contain a refusal word and are no refusal. */
+export const VAGUE_PHRASES = `(twice|[2-6] (times|days|x)|few times) (a |per |each |every )?(week|month|weekly),
+  every (few|so often|now and)( \\w+)?, why not, not sure, (?<!not )(including|even)( on| at)? \\w+, [.]`;
