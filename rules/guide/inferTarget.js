@@ -30,7 +30,8 @@ const UNITS = [...MEASURED_UNITS, ...COUNTED_UNITS].map((entry) => ({
   pattern: compileExact(entry.phrases),
 }));
 
-const MODIFIERS = `(?:${joinPhrases(UNIT_MODIFIERS)} ){0,2}`;
+// Groups in the table are made non-capturing, so they cannot shift the group indexes used here.
+const MODIFIERS = `(?:${joinPhrases(UNIT_MODIFIERS).replace(/\((?!\?)/g, "(?:")} ){0,2}`;
 const MIN_METRES = 100;
 
 /** Rewrites applied in order, each of which brings one form of an amount to "<number> <unit>". */
