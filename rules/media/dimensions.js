@@ -16,3 +16,8 @@ export function fitSize(bounds, aspectRatio) {
   const width = Math.floor(Math.min(bounds.width, bounds.height * aspectRatio));
   return { width, height: Math.floor(width / aspectRatio) };
 }
+
+/** Returns width / height, or the default ratio for an item stored without a size. */
+export function getAspectRatio({ width, height }) {
+  return width > 0 && height > 0 ? width / height : PHOTO_ASPECT_RATIO;
+}

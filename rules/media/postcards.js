@@ -1,9 +1,11 @@
 import { isStepState } from "../challenge/traceJourney.js";
+import { buildTrail } from "../challenge/trail.js";
 import { countDaysBetween } from "../dates.js";
 import { CHALLENGE_LENGTH_DAYS } from "../limits.js";
 
-export const MILESTONE_DAY_INDEXES = [25, 50];
+export const POSTCARD_TEMPLATES = ["milestone", "thenNow", "forgiven", "finish"];
 
+const MILESTONE_DAY_INDEXES = [25, 50];
 const OFFER_PRIORITY = ["finish", "milestone", "forgiven", "thenNow"];
 const MAX_OFFER_AGE_DAYS = 3;
 
@@ -17,7 +19,7 @@ function listTemplates({ dayIndex, state }) {
 }
 
 /** Returns the prefix of `days` up to `date`. It always includes the first day. */
-export function listDaysUntil(days, date) {
+function listDaysUntil(days, date) {
   return days.filter((day, index) => index === 0 || day.date <= date);
 }
 
@@ -34,6 +36,42 @@ export function listEarnedPostcards(days, comparison) {
   const { date } = comparison.nowItem;
   const { dayIndex } = listDaysUntil(days, date).at(-1);
   return [...cards, { template: "thenNow", date, dayIndex }];
+}
+
+function listLockedDayIndexes(template, earnedCards, days) {
+  if (template === "milestone") {
+    return MILESTONE_DAY_INDEXES.filter((index) =>
+      earnedCards.every((card) => card.dayIndex !== index),
+    );
+  }
+  if (earnedCards.length > 0) return [];
+  return [template === "finish" ? CHALLENGE_LENGTH_DAYS : days.at(-1).dayIndex];
+}
+
+/** Lists the earned, then the locked cards of `template`. A locked card's `date` is null. */
+export function listPostcards(template, days, comparison) {
+  const earnedCards = listEarnedPostcards(days, comparison).filter(
+    (card) => card.template === template,
+  );
+  const lockedCards = listLockedDayIndexes(template, earnedCards, days).map((dayIndex) => ({
+    template,
+    date: null,
+    dayIndex,
+  }));
+  return [...earnedCards, ...lockedCards].map((card) => ({
+    ...card,
+    key: `${template}-${card.date ?? card.dayIndex}`,
+    isEarned: card.date !== null,
+  }));
+}
+
+/** Adds the trail as it stood on the card's date. Only a then-and-now card gets `comparison`. */
+export function buildPostcard(card, days, comparison) {
+  return {
+    ...card,
+    trail: buildTrail(card.isEarned ? listDaysUntil(days, card.date) : days),
+    comparison: card.template === "thenNow" ? comparison : null,
+  };
 }
 
 /** True if one of the stored `records` is for `card`. One record covers every then-and-now card. */

@@ -3,11 +3,10 @@ function compareItems(first, second) {
   return Number(firstKey > secondKey) - Number(firstKey < secondKey);
 }
 
-/** Sorts media `items` oldest first and adds `dayIndex`, which is null outside `days`. */
-export function buildTimeline(items, days) {
-  const dayIndexesByDate = new Map(days.map(({ date, dayIndex }) => [date, dayIndex]));
+/** Sorts media `items` oldest first and adds `dayIndex`, or null if the date has none. */
+export function buildTimeline(items, dayIndexesByDate) {
   return items
-    .map((item) => ({ ...item, dayIndex: dayIndexesByDate.get(item.date) ?? null }))
+    .map((item) => ({ ...item, dayIndex: dayIndexesByDate[item.date] ?? null }))
     .sort(compareItems);
 }
 
@@ -22,4 +21,9 @@ export function findComparison(timeline, today, { thenId, nowId } = {}) {
     thenItem: timeline.find(({ id }) => id === thenId) ?? pastItems.at(0),
     nowItem: timeline.find(({ id }) => id === nowId) ?? pastItems.at(-1),
   };
+}
+
+/** The path of a photo, or of a clip's first frame, which is null if the clip has none. */
+export function getStillPath({ type, path, thumbnailPath }) {
+  return type === "photo" ? path : thumbnailPath;
 }

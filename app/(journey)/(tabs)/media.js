@@ -1,0 +1,1 @@
+export { MediaLayout as default } from "../../../components/media";

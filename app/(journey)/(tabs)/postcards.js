@@ -1,0 +1,1 @@
+export { PostcardsLayout as default } from "../../../components/postcards";

@@ -1,0 +1,1 @@
+export { CaptureLayout as default } from "../../components/media";

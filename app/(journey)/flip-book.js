@@ -1,0 +1,1 @@
+export { FlipBookLayout as default } from "../../components/media";

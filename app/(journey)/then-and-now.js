@@ -1,0 +1,1 @@
+export { ComparisonLayout as default } from "../../components/media";

@@ -1,0 +1,28 @@
+import { useVideoPlayer, VideoView } from "expo-video";
+import { useEffect } from "react";
+import { frameStyles } from "./frameStyles";
+
+/** Fills its parent. Without `hasControls` it is a silent loop that runs while `isPlaying`. */
+export default function ClipPlayer({ uri, hasControls = false, isPlaying = false }) {
+  const player = useVideoPlayer(uri, (newPlayer) => {
+    newPlayer.loop = !hasControls;
+    newPlayer.muted = !hasControls;
+  });
+
+  useEffect(() => {
+    if (isPlaying) player.play();
+    else player.pause();
+  }, [isPlaying, player]);
+
+  return (
+    <VideoView
+      player={player}
+      nativeControls={hasControls}
+      contentFit={hasControls ? "contain" : "cover"}
+      playsInline
+      // Android's default surface cannot be clipped or overlapped by another clip.
+      surfaceType="textureView"
+      style={frameStyles.fill}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { fitSize, PHOTO_ASPECT_RATIO } from "../../rules/media/dimensions";
+
+/**
+ * Takes the free space of a column, at least `minHeight`, and centres in it the largest frame with
+ * `aspectRatio`. `children` may be a function of the frame's size.
+ */
+export default function FittedFrame({
+  aspectRatio = PHOTO_ASPECT_RATIO,
+  minHeight = 240,
+  style,
+  children,
+}) {
+  const [bounds, setBounds] = useState(null);
+  const size = bounds && fitSize(bounds, aspectRatio);
+
+  function handleLayout({ nativeEvent: { layout } }) {
+    // A screen that is hidden beneath another one can report an empty layout.
+    if (layout.width > 0) setBounds(layout);
+  }
+
+  return (
+    <View onLayout={handleLayout} style={[styles.bounds, { minHeight }]}>
+      {size ? (
+        <View style={[styles.frame, size, style]}>
+          {typeof children === "function" ? children(size) : children}
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bounds: { alignItems: "center", flexGrow: 1, justifyContent: "center" },
+  frame: { position: "absolute" },
+});

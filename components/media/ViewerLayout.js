@@ -1,0 +1,106 @@
+import PencilLine from "lucide-react-native/icons/pencil-line";
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import Trash from "lucide-react-native/icons/trash";
+import { StyleSheet, View } from "react-native";
+import { useViewerController } from "../../hooks/media/useViewerController";
+import { getAspectRatio } from "../../rules/media/dimensions";
+import { spacing } from "../../src/design";
+import { formatDate } from "../../utils/format";
+import { Button, ConfirmSheet, RoundButton, Typography } from "../ui";
+import Filmstrip from "./Filmstrip";
+import FittedFrame from "./FittedFrame";
+import { frameStyles } from "./frameStyles";
+import MediaContent from "./MediaContent";
+import MediaFallback from "./MediaFallback";
+import { formatDayTitle, TYPE_NOUNS } from "./mediaLabels";
+import MediaPage from "./MediaPage";
+import NoteSheet from "./NoteSheet";
+
+export default function ViewerLayout() {
+  const { item, sheet, setSheet, timeline, ...viewer } = useViewerController();
+
+  if (!item) {
+    // A deleted item leaves the store just before this screen closes.
+    const status = sheet === "delete" ? "loading" : viewer.status;
+    return (
+      <MediaPage title="Media" onBack={viewer.goBack}>
+        <MediaFallback
+          status={status}
+          title="This one isn’t here"
+          message="It may have been deleted. Go back to see the others."
+          onRetry={viewer.retryLoad}
+        />
+      </MediaPage>
+    );
+  }
+
+  const noun = TYPE_NOUNS[item.type];
+  return (
+    <MediaPage
+      title={formatDayTitle(item)}
+      subtitle={formatDate(item.date, "EEEE d MMMM yyyy")}
+      headerRight={
+        <RoundButton icon={Trash} label={`Delete ${noun}`} onPress={() => setSheet("delete")} />
+      }
+      onBack={viewer.goBack}
+    >
+      <FittedFrame aspectRatio={getAspectRatio(item)} minHeight={320} style={frameStyles.frame}>
+        <MediaContent item={item} hasControls />
+      </FittedFrame>
+      {item.note ? (
+        <Typography variant="quote" align="center">
+          {item.note}
+        </Typography>
+      ) : null}
+      {timeline.length > 1 ? (
+        <Filmstrip
+          label="All photos and clips"
+          items={timeline}
+          selectedItem={item}
+          onSelect={viewer.selectItem}
+        />
+      ) : null}
+      <View style={styles.actions}>
+        <Button
+          label={item.note ? "Edit note" : "Add a note"}
+          icon={PencilLine}
+          variant="secondary"
+          isCompact
+          onPress={() => setSheet("note")}
+        />
+        {viewer.canRetake ? (
+          <Button
+            label="Retake"
+            icon={RotateCcw}
+            variant="secondary"
+            isCompact
+            onPress={viewer.retakeItem}
+          />
+        ) : null}
+      </View>
+      {sheet === "note" ? (
+        <NoteSheet
+          initialText={item.note ?? ""}
+          isSaving={viewer.isSavingNote}
+          onSave={viewer.saveNote}
+          onClose={() => setSheet(null)}
+        />
+      ) : null}
+      {sheet === "delete" ? (
+        <ConfirmSheet
+          title={`Delete this ${noun}?`}
+          message="It goes for good, along with its note. The day’s ticks stay as they are."
+          confirmLabel="Delete"
+          cancelLabel="Keep it"
+          isBusy={viewer.isDeleting}
+          onConfirm={viewer.deleteItem}
+          onClose={() => setSheet(null)}
+        />
+      ) : null}
+    </MediaPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, justifyContent: "center" },
+});

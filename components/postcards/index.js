@@ -1,0 +1,4 @@
+import { createMediaComponent } from "../media";
+
+export const PostcardOffer = createMediaComponent("PostcardOffer");
+export const PostcardsLayout = createMediaComponent("PostcardsLayout");

@@ -1,0 +1,40 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { useDispatch, useSelector } from "react-redux";
+import { selectActiveDate } from "../../store/journey/selectors";
+import { deleteMedia, updateMediaNote } from "../../store/media/mediaThunks";
+import { navigateBack } from "../navigation";
+import { useAsyncAction } from "../useAsyncAction";
+import { useMediaTimeline } from "./useMediaTimeline";
+
+export function useViewerController() {
+  const dispatch = useDispatch();
+  const params = useLocalSearchParams();
+  const media = useMediaTimeline(params.challengeId);
+  const today = useSelector(selectActiveDate);
+  const [sheet, setSheet] = useState(null);
+  const item = media.timeline.find(({ id }) => id === params.id);
+  const goBack = () => navigateBack("/media");
+
+  const [deleteItem, isDeleting] = useAsyncAction(async () => {
+    if (await dispatch(deleteMedia(item))) goBack();
+  });
+  const [saveNote, isSavingNote] = useAsyncAction(async (text) => {
+    if (await dispatch(updateMediaNote(item, text))) setSheet(null);
+  });
+
+  return {
+    ...media,
+    item,
+    selectItem: ({ id }) => router.setParams({ id }),
+    sheet,
+    setSheet,
+    saveNote,
+    isSavingNote,
+    deleteItem,
+    isDeleting,
+    canRetake: media.isCurrent && item?.date === today,
+    retakeItem: () => router.replace({ pathname: "/capture", params: { replaceId: item.id } }),
+    goBack,
+  };
+}
