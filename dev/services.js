@@ -1,10 +1,12 @@
 import { createDeviceServices } from "../shell/deviceServices";
 import { getDevSetting, loadDevSettings, setDevSetting } from "./devSettings";
+import { withSampleHealth } from "./health/sampleHealth";
 import { devKeychain } from "./keychain";
 import { movableClock } from "./movableClock";
 import { recordingNotifier } from "./notifier";
 import { createSandboxBilling } from "./sandboxBilling";
 import { scriptedVoice } from "./scriptedVoice";
+import { browserWidgetHost } from "./widgets/browserWidgetHost";
 
 /** The device services, with a stand-in for each one that development needs to control. */
 export async function createDevServices() {
@@ -18,8 +20,10 @@ export async function createDevServices() {
       setSetting: setDevSetting,
     }),
     clock: movableClock,
+    health: withSampleHealth(deviceServices.health),
     notifier: deviceServices.notifier ?? recordingNotifier,
     secretStore: devKeychain,
     speechRecognition: scriptedVoice,
+    widgetHost: deviceServices.widgetHost ?? browserWidgetHost,
   };
 }

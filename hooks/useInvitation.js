@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useDispatch, useSelector } from "react-redux";
 import { useServices } from "../context/ServicesContext";
 import { selectHasBackupConflict, selectIsBackupOn } from "../store/backup/selectors";
+import { selectCanInviteHealth } from "../store/health/selectors";
 import {
   invitationDismissed,
   selectAreRemindersOn,
@@ -25,6 +26,11 @@ const INVITATIONS = [
     id: "reminders",
     href: "/reminders",
     isRelevant: (state, { notifier }) => notifier !== null && !selectAreRemindersOn(state),
+  },
+  {
+    id: "health",
+    href: "/health",
+    isRelevant: (state, { health }) => health !== null && selectCanInviteHealth(state),
   },
 ];
 

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { selectPlan } from "../store/access/selectors";
 import { selectBackupStatusLabel } from "../store/backup/selectors";
+import { selectHealthSummary } from "../store/health/selectors";
 import { endChallenge, updateChallenge } from "../store/journey/challengeThunks";
 import { selectChallenge, selectIsChallengeActive } from "../store/journey/selectors";
 import { selectAreRemindersOn, selectTheme, themeChanged } from "../store/settings/settingsSlice";
@@ -29,6 +30,7 @@ export function useSettingsController() {
     statuses: {
       areRemindersOn: useSelector(selectAreRemindersOn),
       backupLabel: useSelector(selectBackupStatusLabel),
+      healthLabel: useSelector(selectHealthSummary),
       location: useSelector(selectLocation),
       plan: useSelector(selectPlan),
     },

@@ -1,7 +1,6 @@
 import { parseISO } from "date-fns/parseISO";
-import { addDays, listDates } from "../rules/dates";
+import { addDays, listDates, toLocalDate } from "../rules/dates";
 import {
-  selectActiveDate,
   selectDateMarks,
   selectDays,
   selectTickRefusal,
@@ -56,7 +55,7 @@ function planDate(state, date) {
 export function planReminders(state, now) {
   const { isReminderOn, isNudgeOn } = selectReminderSettings(state);
   if (!isReminderOn && !isNudgeOn) return [];
-  const today = selectActiveDate(state);
+  const today = toLocalDate(now);
   return listDates(today, addDays(today, SCHEDULED_DAY_COUNT - 1))
     .flatMap((date) => planDate(state, date))
     .filter(({ localDateTime }) => parseISO(localDateTime) > now);

@@ -1,7 +1,7 @@
 import { parseISO } from "date-fns/parseISO";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
-import { createTaskQueue } from "../utils/taskQueue";
+import { createTaskQueue } from "../utils/createTaskQueue";
 
 const CHANNEL_ID = "reminders";
 

@@ -6,6 +6,7 @@ import { readCityIndex } from "../services/cityIndex";
 import { createClock } from "../services/clock";
 import { documents } from "../services/documents";
 import { haptics } from "../services/haptics";
+import { health } from "../services/health";
 import { location } from "../services/location";
 import { logError } from "../services/logError";
 import { createNotifier } from "../services/notifier";
@@ -16,6 +17,7 @@ import { speechSynthesis } from "../services/speechSynthesis";
 import { openSystemSettings } from "../services/systemSettings";
 import { openConnection } from "../storage/connection";
 import { mediaFiles } from "../storage/mediaFiles";
+import { widgetHost } from "../widgets/widgetHost";
 
 /** The real implementation of every service. */
 export function createDeviceServices() {
@@ -28,6 +30,7 @@ export function createDeviceServices() {
     createId: randomUUID,
     documents,
     haptics,
+    health,
     keyValueStorage: AsyncStorage,
     loadMediaTools: () => import("../services/mediaTools"),
     location,
@@ -41,5 +44,6 @@ export function createDeviceServices() {
     sharing,
     speechRecognition,
     speechSynthesis,
+    widgetHost,
   };
 }

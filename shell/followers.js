@@ -1,7 +1,8 @@
 import { startReminderFollower } from "../notifications/reminderFollower";
 import { deleteOrphanFiles } from "../store/media/fileCleanup";
+import { startWidgetFollower } from "../widgets/widgetFollower";
 
-const FOLLOWER_STARTERS = [startReminderFollower];
+const FOLLOWER_STARTERS = [startWidgetFollower, startReminderFollower];
 
 /** Starts everything that follows the store. */
 export function startFollowers(runtime) {

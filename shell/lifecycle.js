@@ -1,5 +1,8 @@
+import { focusManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
 import { refreshEntitlement } from "../store/access/accessThunks";
+import { collectExternalTicks } from "../store/externalTicks/externalTickThunks";
+import { refreshHealth } from "../store/health/healthThunks";
 import { selectToday } from "../store/journey/selectors";
 import { updateToday } from "../store/journey/todayThunks";
 import { refreshSky } from "../store/sky/skyThunks";
@@ -8,6 +11,7 @@ import { runAfterPaint } from "../utils/scheduling";
 
 /** Brings the journey up to date. Runs on launch, on return to the app and on each clock event. */
 export async function refreshApp({ store }) {
+  await store.dispatch(collectExternalTicks());
   await store.dispatch(updateToday());
 }
 
@@ -15,14 +19,17 @@ export async function refreshApp({ store }) {
 export function startLifecycle(runtime) {
   const { services, store } = runtime;
 
-  function handleClockEvent() {
+  async function handleClockEvent() {
     if (AppState.currentState !== "active") return;
-    refreshApp(runtime).catch(services.logError);
+    await refreshApp(runtime).catch(services.logError);
+    store.dispatch(refreshHealth());
     store.dispatch(refreshSky());
   }
 
-  function handleAppStateChange() {
-    handleClockEvent();
+  async function handleAppStateChange() {
+    // react-query has no focus source of its own outside a browser.
+    focusManager.setFocused(AppState.currentState === "active");
+    await handleClockEvent();
     if (AppState.currentState === "active") store.dispatch(refreshEntitlement());
   }
 

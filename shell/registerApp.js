@@ -1,5 +1,7 @@
 import { registerRootComponent } from "expo";
 import { preventAutoHideAsync } from "expo-splash-screen";
+import { syncReminders } from "../notifications/reminderFollower";
+import { registerWidgetTask } from "../widgets/registerWidgetTask";
 import Root from "./Root";
 import { createRuntimeLoader } from "./runtime";
 
@@ -9,6 +11,7 @@ import { createRuntimeLoader } from "./runtime";
  */
 export function registerApp({ createServices, Overlay }) {
   const runtimeLoader = createRuntimeLoader(createServices);
+  registerWidgetTask({ loadRuntime: runtimeLoader.loadRuntime, onTicked: syncReminders });
   preventAutoHideAsync();
   registerRootComponent(() => <Root runtimeLoader={runtimeLoader} Overlay={Overlay} />);
 }

@@ -1,4 +1,4 @@
-import { createTaskQueue } from "../utils/taskQueue";
+import { createTaskQueue } from "../utils/createTaskQueue";
 import { migrateDatabase } from "./migrations";
 
 /**

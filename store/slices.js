@@ -1,6 +1,7 @@
 import { accessSchema, accessSlice } from "./access/accessSlice";
 import { backupSchema, backupSlice } from "./backup/backupSlice";
 import { draftSchema, draftSlice } from "./draft/draftSlice";
+import { healthSettingsSchema, healthSettingsSlice, healthSlice } from "./health/healthSlice";
 import { journeySlice } from "./journey/journeySlice";
 import { mediaSlice } from "./media/mediaSlice";
 import { settingsSchema, settingsSlice } from "./settings/settingsSlice";
@@ -13,6 +14,8 @@ export const SLICE_REDUCERS = {
   // Constant: createStore preloads it from the services.
   capabilities: (state = {}) => state,
   draft: draftSlice.reducer,
+  health: healthSlice.reducer,
+  healthSettings: healthSettingsSlice.reducer,
   journey: journeySlice.reducer,
   media: mediaSlice.reducer,
   settings: settingsSlice.reducer,
@@ -25,6 +28,7 @@ export const PERSISTED_SCHEMAS = {
   access: accessSchema,
   backup: backupSchema,
   draft: draftSchema,
+  healthSettings: healthSettingsSchema,
   settings: settingsSchema,
   sky: skySchema,
 };

@@ -1,11 +1,13 @@
 import { Stack } from "expo-router";
 import { useColors } from "../../context/AppearanceContext";
+import { useLauncherShortcuts } from "../../hooks/useLauncherShortcuts";
 
 export const unstable_settings = { anchor: "(tabs)" };
 
 /** The routes that require a challenge. */
 export default function JourneyLayout() {
   const colors = useColors();
+  useLauncherShortcuts();
   return (
     <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}>
       <Stack.Screen name="(tabs)" />

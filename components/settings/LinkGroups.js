@@ -13,7 +13,7 @@ import LinkRow from "./LinkRow";
 
 const formatSwitch = (isOn) => (isOn ? "On" : "Off");
 
-export default function LinkGroups({ areRemindersOn, backupLabel, isHealthOn, location, plan }) {
+export default function LinkGroups({ areRemindersOn, backupLabel, healthLabel, location, plan }) {
   return (
     <>
       <ListGroup title="Each day">
@@ -29,7 +29,7 @@ export default function LinkGroups({ areRemindersOn, backupLabel, isHealthOn, lo
           value={formatSwitch(areRemindersOn)}
           href="/reminders"
         />
-        <LinkRow icon={HeartPulse} label="Health" value={formatSwitch(isHealthOn)} href="/health" />
+        <LinkRow icon={HeartPulse} label="Health" value={healthLabel} href="/health" />
       </ListGroup>
       <ListGroup title="Your journey">
         <LinkRow icon={CloudUpload} label="Cloud copy" value={backupLabel} href="/cloud-copy" />

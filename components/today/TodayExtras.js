@@ -27,8 +27,8 @@ const INVITATION_COPY = {
   },
   health: {
     icon: HeartPulse,
-    title: "Count what Health knows",
-    message: "Workouts, water and mindful minutes.",
+    title: "Count your workouts and water",
+    message: "Let your health data suggest ticks.",
   },
 };
 

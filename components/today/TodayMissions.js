@@ -2,6 +2,7 @@ import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useChecklist } from "../../hooks/useChecklist";
 import { spacing } from "../../src/design";
+import { HealthChip } from "../health";
 import { Checklist } from "../missions";
 import { Typography } from "../ui";
 import AmountSheet from "./AmountSheet";
@@ -23,7 +24,7 @@ function TodayMissions({ date }) {
           {tickedCount} of {missions.length}
         </Typography>
       </View>
-      <Checklist {...checklist} onLogAmount={setAmountMissionId} />
+      <Checklist {...checklist} Attachment={HealthChip} onLogAmount={setAmountMissionId} />
       {amountMission ? (
         <AmountSheet mission={amountMission} date={date} onClose={() => setAmountMissionId(null)} />
       ) : null}

@@ -7,10 +7,13 @@ import { layout, radii } from "../../src/design";
 import { useTestApi } from "../useTestApi";
 import BillingSection from "./BillingSection";
 import ClockSection from "./ClockSection";
+import HealthSection from "./HealthSection";
 import ReminderSection from "./ReminderSection";
 import SampleSection from "./SampleSection";
+import ShortcutSection from "./ShortcutSection";
 import SkySection from "./SkySection";
 import VoiceSection from "./VoiceSection";
+import WidgetSection from "./WidgetSection";
 
 export default function DevPanel() {
   const colors = useColors();
@@ -37,6 +40,9 @@ export default function DevPanel() {
           <BillingSection onDone={closePanel} />
           <VoiceSection />
           <ReminderSection />
+          <HealthSection onDone={closePanel} />
+          <ShortcutSection onDone={closePanel} />
+          <WidgetSection onDone={closePanel} />
         </Screen>
       </SafeAreaProvider>
     </Modal>
