@@ -1,4 +1,4 @@
-import { createSelector } from "@reduxjs/toolkit";
+import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
 import { findPostcardOffer, listEarnedPostcards } from "../../rules/media/postcards";
 import { buildTimeline, findComparison } from "../../rules/media/timeline";
@@ -30,7 +30,8 @@ export function selectMediaDays(state, challengeId) {
 const selectDayIndexesByDate = createSelector(
   [selectMediaDays],
   (days) => Object.fromEntries(days.map(({ date, dayIndex }) => [date, dayIndex])),
-  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+  // Two entries: the current challenge, and an earlier one that is open at the same time.
+  { memoize: lruMemoize, memoizeOptions: { maxSize: 2, resultEqualityCheck: shallowEqual } },
 );
 
 export function selectDayIndexOnDate(state, date) {
