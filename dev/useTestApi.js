@@ -6,6 +6,7 @@ import { selectTrace } from "../store/journey/selectors";
 import { setDevSetting } from "./devSettings";
 import { setClock } from "./movableClock";
 import { loadSampleJourney } from "./sampleJourneys";
+import { addSampleMedia } from "./sampleMedia";
 
 /** Exposes the dev panel's operations to browser tests as `globalThis.cairnlightDev`. */
 export function useTestApi() {
@@ -16,6 +17,7 @@ export function useTestApi() {
       services,
       store,
       setDevSetting,
+      addSampleMedia: (itemCount) => store.dispatch(addSampleMedia(itemCount)),
       getTrace: () => selectTrace(store.getState()),
       loadJourney: (options) => store.dispatch(loadSampleJourney(options)),
       async setClock(localDateTime) {

@@ -6,6 +6,7 @@ import { DAY_STATE_DESCRIPTIONS, DAY_STATE_LABELS } from "../../constants/daySta
 import { getLandmarkAt } from "../../scenes/catalog";
 import { spacing } from "../../src/design";
 import { formatDate } from "../../utils/format";
+import { DayMedia } from "../media";
 import { Button, Card, RoundButton, Sheet, TextField, Typography } from "../ui";
 import { useNoteEditor } from "./useNoteEditor";
 
@@ -91,6 +92,9 @@ export default function DaySheet({
         </Typography>
       </View>
       {isFuture ? null : children}
+      {isFuture ? null : (
+        <DayMedia challengeId={challenge.id} date={day.date} onNavigate={onClose} />
+      )}
       {note ? (
         <Card>
           <Typography variant="quote">{note}</Typography>

@@ -8,6 +8,7 @@ import { useTestApi } from "../useTestApi";
 import BillingSection from "./BillingSection";
 import ClockSection from "./ClockSection";
 import HealthSection from "./HealthSection";
+import MediaSection from "./MediaSection";
 import ReminderSection from "./ReminderSection";
 import SampleSection from "./SampleSection";
 import ShortcutSection from "./ShortcutSection";
@@ -36,6 +37,7 @@ export default function DevPanel() {
         <Screen title="Dev panel" footer={<Button label="Close dev panel" onPress={closePanel} />}>
           <ClockSection onDone={closePanel} />
           <SampleSection onDone={closePanel} />
+          <MediaSection onDone={closePanel} />
           <SkySection onDone={closePanel} />
           <BillingSection onDone={closePanel} />
           <VoiceSection />

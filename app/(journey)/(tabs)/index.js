@@ -1,3 +1,5 @@
+import { PhotoSlot } from "../../../components/media";
+import { PostcardOffer } from "../../../components/postcards";
 import {
   MissDialog,
   Recap,
@@ -25,6 +27,8 @@ export default function TodayScreen() {
       {isActive ? null : <Recap />}
       {waitingReason ? <WaitingNotice reason={waitingReason} /> : null}
       {hasChecklist ? <TodayMissions date={date} /> : null}
+      {hasChecklist ? <PhotoSlot date={date} dayIndex={day.dayIndex} /> : null}
+      {isActive ? <PostcardOffer /> : null}
       {hasChecklist ? (
         <TodayExtras day={day} trialDaysLeft={trialDaysLeft} invitation={invitation} />
       ) : null}
