@@ -1,34 +1,12 @@
-import {
-  Button,
-  Capsule,
-  HStack,
-  Image,
-  ProgressView,
-  Spacer,
-  Text,
-  VStack,
-} from "@expo/ui/swift-ui";
-import {
-  accessibilityLabel,
-  accessibilityValue,
-  background,
-  buttonStyle,
-  containerBackground,
-  contentShape,
-  font,
-  foregroundStyle,
-  frame,
-  lineLimit,
-  minimumScaleFactor,
-  padding,
-  shapes,
-  tint,
-  widgetURL,
-} from "@expo/ui/swift-ui/modifiers";
+/* eslint react/jsx-no-undef: ["error", { "allowGlobals": true }], no-redeclare: "off" */
+/* global Button, Capsule, HStack, Image, ProgressView, Spacer, Text, VStack */
+/* global accessibilityLabel, accessibilityValue, background, buttonStyle, containerBackground,
+   contentShape, font, foregroundStyle, frame, lineLimit, minimumScaleFactor, padding, shapes, tint,
+   widgetURL */
 
 /**
  * The iOS widget. Babel compiles this function to a string that the widget extension evaluates,
- * with the imports above as globals. It cannot refer to anything else outside its own body.
+ * with the exports of @expo/ui/swift-ui as globals. It can refer to nothing else outside its body.
  * The object that an `onPress` returns is merged into the props of the displayed entry.
  */
 export function renderMissionsLayout(props, environment) {
