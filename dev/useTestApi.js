@@ -3,7 +3,7 @@ import { useStore } from "react-redux";
 import { useServices } from "../context/ServicesContext";
 import { refreshApp } from "../shell/lifecycle";
 import { selectTrace } from "../store/journey/selectors";
-import { setDevSetting } from "./devSettings";
+import { getDevSetting, setDevSetting } from "./devSettings";
 import { setClock } from "./movableClock";
 import { loadSampleJourney } from "./sampleJourneys";
 import { addSampleMedia } from "./sampleMedia";
@@ -16,6 +16,7 @@ export function useTestApi() {
     globalThis.cairnlightDev = {
       services,
       store,
+      getDevSetting,
       setDevSetting,
       addSampleMedia: (itemCount) => store.dispatch(addSampleMedia(itemCount)),
       getTrace: () => selectTrace(store.getState()),
