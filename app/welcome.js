@@ -1,14 +1,21 @@
-import { router } from "expo-router";
-import { Button, Typography } from "../components/ui";
-import { WelcomeLayout } from "../components/welcome";
+import { RestoreOffer, WelcomeLinks } from "../components/backup";
+import { WelcomeLayout, WelcomeStart } from "../components/welcome";
+import { useWelcomeController } from "../hooks/useWelcomeController";
 
 export default function WelcomeScreen() {
+  const { copy, hasCheckError, isChecking, checkAgain, startSetup } = useWelcomeController();
   return (
-    <WelcomeLayout>
-      <Typography tone="textMuted" align="center">
-        Your missions, in your own words, on a trail that forgives. No account needed.
-      </Typography>
-      <Button label="Start my challenge" onPress={() => router.push("/setup/guide")} />
+    <WelcomeLayout footer={<WelcomeLinks />}>
+      {copy ? (
+        <RestoreOffer copy={copy} onStartFresh={startSetup} />
+      ) : (
+        <WelcomeStart
+          hasCheckError={hasCheckError}
+          isChecking={isChecking}
+          onCheckAgain={checkAgain}
+          onStart={startSetup}
+        />
+      )}
     </WelcomeLayout>
   );
 }

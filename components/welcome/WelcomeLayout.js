@@ -2,19 +2,19 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useThemedStyles } from "../../context/AppearanceContext";
 import { useFrameSize } from "../../hooks/useFrameSize";
-import { darkColors, radii, spacing } from "../../src/design";
+import { darkColors, layout, radii, spacing } from "../../src/design";
 import { SceneStill } from "../scene";
 import { Typography } from "../ui";
 
-/** The painting and wordmark, with `children` in a panel at the bottom. */
-export default function WelcomeLayout({ children }) {
+/** The painting and wordmark, with `children` and `footer` in a panel at the bottom. */
+export default function WelcomeLayout({ footer, children }) {
   const { width, height } = useFrameSize();
   const insets = useSafeAreaInsets();
   const styles = useThemedStyles(buildStyles);
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.page}>
       <View style={StyleSheet.absoluteFill}>
-        <SceneStill sceneId="summit" width={width} height={height} />
+        <SceneStill sceneId="summit" lighting="dusk" width={width} height={height} />
       </View>
       <View style={{ paddingTop: insets.top + 2 * spacing.xxxl }}>
         <Typography variant="hero" level={1} align="center" style={styles.ink}>
@@ -24,7 +24,10 @@ export default function WelcomeLayout({ children }) {
           Seventy-five days, one step at a time.
         </Typography>
       </View>
-      <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.xl }]}>{children}</View>
+      <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }]}>
+        {children}
+        <View style={styles.footer}>{footer}</View>
+      </View>
     </ScrollView>
   );
 }
@@ -33,6 +36,8 @@ function buildStyles(colors) {
   return StyleSheet.create({
     page: { flexGrow: 1, justifyContent: "space-between" },
     ink: { color: darkColors.text },
+    // The footer loads after the first paint, so its height is reserved.
+    footer: { gap: spacing.sm, minHeight: layout.touchTarget },
     panel: {
       backgroundColor: colors.page,
       borderTopLeftRadius: radii.xl,

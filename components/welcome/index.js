@@ -1,1 +1,2 @@
 export { default as WelcomeLayout } from "./WelcomeLayout";
+export { default as WelcomeStart } from "./WelcomeStart";

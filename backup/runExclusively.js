@@ -1,0 +1,15 @@
+import { MutationObserver } from "@tanstack/react-query";
+
+/** Runs `task` after every earlier sync, restore and import has settled. */
+export async function runExclusively(queryClient, task) {
+  const observer = new MutationObserver(queryClient, {
+    mutationFn: task,
+    networkMode: "always",
+    scope: { id: "backup" },
+  });
+  try {
+    return await observer.mutate();
+  } finally {
+    observer.reset();
+  }
+}

@@ -1,0 +1,41 @@
+import Copy from "lucide-react-native/icons/copy";
+import { StyleSheet } from "react-native";
+import { fontFamilies, spacing } from "../../src/design";
+import { Button, Card, Sheet, Typography } from "../ui";
+
+function splitIntoLines(recoveryCode) {
+  const groups = recoveryCode.split("-");
+  return `${groups.slice(0, 4).join(" ")}\n${groups.slice(4).join(" ")}`;
+}
+
+export default function ShowCodeSheet({ recoveryCode, onCopy, onClose }) {
+  const footer = (
+    <>
+      <Button label="Copy code" icon={Copy} variant="secondary" onPress={onCopy} />
+      <Button label="I’ve kept it safe" onPress={onClose} />
+    </>
+  );
+  return (
+    <Sheet title="Your recovery code" footer={footer} onClose={onClose}>
+      <Card>
+        <Typography
+          testID="recovery-code"
+          selectable
+          variant="heading"
+          align="center"
+          style={styles.code}
+        >
+          {splitIntoLines(recoveryCode)}
+        </Typography>
+      </Card>
+      <Typography tone="textMuted">
+        This code brings your journey back on any phone. Keep it somewhere private, away from this
+        one: anyone who has it can open your copy, and nobody can look it up for you.
+      </Typography>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { fontFamily: fontFamilies.semibold, letterSpacing: 1.5, lineHeight: spacing.xxxl },
+});
