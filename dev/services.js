@@ -1,4 +1,5 @@
 import { createDeviceServices } from "../shell/deviceServices";
+import { createDevBackend } from "./backend";
 import { getDevSetting, loadDevSettings, setDevSetting } from "./devSettings";
 import { withSampleHealth } from "./health/sampleHealth";
 import { devKeychain } from "./keychain";
@@ -14,6 +15,7 @@ export async function createDevServices() {
   const deviceServices = createDeviceServices();
   return {
     ...deviceServices,
+    backend: createDevBackend(),
     billing: createSandboxBilling({
       clock: movableClock,
       getSetting: getDevSetting,

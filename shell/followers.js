@@ -1,8 +1,9 @@
 import { startReminderFollower } from "../notifications/reminderFollower";
+import { startFeedbackFollower } from "../store/feedback/feedbackFollower";
 import { deleteOrphanFiles } from "../store/media/fileCleanup";
 import { startWidgetFollower } from "../widgets/widgetFollower";
 
-const FOLLOWER_STARTERS = [startWidgetFollower, startReminderFollower];
+const FOLLOWER_STARTERS = [startWidgetFollower, startReminderFollower, startFeedbackFollower];
 
 /** Starts everything that follows the store. */
 export function startFollowers(runtime) {

@@ -1,6 +1,7 @@
 import { accessSchema, accessSlice } from "./access/accessSlice";
 import { backupSchema, backupSlice } from "./backup/backupSlice";
 import { draftSchema, draftSlice } from "./draft/draftSlice";
+import { feedbackSchema, feedbackSlice } from "./feedback/feedbackSlice";
 import { healthSettingsSchema, healthSettingsSlice, healthSlice } from "./health/healthSlice";
 import { journeySlice } from "./journey/journeySlice";
 import { mediaSlice } from "./media/mediaSlice";
@@ -14,6 +15,7 @@ export const SLICE_REDUCERS = {
   // Constant: createStore preloads it from the services.
   capabilities: (state = {}) => state,
   draft: draftSlice.reducer,
+  feedback: feedbackSlice.reducer,
   health: healthSlice.reducer,
   healthSettings: healthSettingsSlice.reducer,
   journey: journeySlice.reducer,
@@ -28,6 +30,7 @@ export const PERSISTED_SCHEMAS = {
   access: accessSchema,
   backup: backupSchema,
   draft: draftSchema,
+  feedback: feedbackSchema,
   healthSettings: healthSettingsSchema,
   settings: settingsSchema,
   sky: skySchema,

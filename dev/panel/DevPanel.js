@@ -1,10 +1,13 @@
 import { useState } from "react";
 import { Modal, StyleSheet, View } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { useDispatch } from "react-redux";
 import { Button, Screen, Touchable } from "../../components/ui";
 import { useColors } from "../../context/AppearanceContext";
 import { layout, radii } from "../../src/design";
+import { changeLocation } from "../../store/sky/skyThunks";
 import { useTestApi } from "../useTestApi";
+import BackendSection from "./BackendSection";
 import BillingSection from "./BillingSection";
 import ClockSection from "./ClockSection";
 import HealthSection from "./HealthSection";
@@ -17,6 +20,7 @@ import VoiceSection from "./VoiceSection";
 import WidgetSection from "./WidgetSection";
 
 export default function DevPanel() {
+  const dispatch = useDispatch();
   const colors = useColors();
   const [isOpen, setIsOpen] = useState(false);
   const closePanel = () => setIsOpen(false);
@@ -39,6 +43,7 @@ export default function DevPanel() {
           <SampleSection onDone={closePanel} />
           <MediaSection onDone={closePanel} />
           <SkySection onDone={closePanel} />
+          <BackendSection onWeatherChange={() => dispatch(changeLocation({ cache: null }))} />
           <BillingSection onDone={closePanel} />
           <VoiceSection />
           <ReminderSection />

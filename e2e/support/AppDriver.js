@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import { BACKEND_URL } from "./ports";
 
 /** Drives the dev build. `localDateTime` parameters are ISO strings without an offset. */
 export default class AppDriver {
@@ -15,7 +16,7 @@ export default class AppDriver {
         const clockOffsetMs = new Date(localDateTime) - Date.now();
         localStorage.setItem(key, JSON.stringify({ clockOffsetMs, ...settings }));
       },
-      [now, devSettings],
+      [now, { backendUrl: BACKEND_URL, ...devSettings }],
     );
     await this.page.goto("/");
     await this.waitUntilReady();

@@ -28,13 +28,25 @@ function parseCityLine(line) {
   return { name, region, country, lat: Number(lat), lon: Number(lon) };
 }
 
-function* findLines(cityIndex, searchText) {
+/** Yields the start offset of each line that contains `searchText`. */
+function* findLineOffsets(cityIndex, searchText) {
   let matchOffset = cityIndex.indexOf(searchText);
   while (matchOffset !== -1) {
-    const lineEnd = cityIndex.indexOf("\n", matchOffset);
-    yield cityIndex.slice(cityIndex.lastIndexOf("\n", matchOffset) + 1, lineEnd);
-    matchOffset = cityIndex.indexOf(searchText, lineEnd);
+    yield cityIndex.lastIndexOf("\n", matchOffset) + 1;
+    matchOffset = cityIndex.indexOf(searchText, cityIndex.indexOf("\n", matchOffset));
   }
+}
+
+function readLine(cityIndex, offset) {
+  return cityIndex.slice(offset, cityIndex.indexOf("\n", offset));
+}
+
+/** Lists the offsets of the cities that have exactly `name`, most populous first. */
+function listExactMatches(cityIndex, name) {
+  return [
+    ...findLineOffsets(cityIndex, `${MAIN_NAME_PREFIX}${name};`),
+    ...findLineOffsets(cityIndex, `${ALTERNATE_NAME_PREFIX}${name};`),
+  ].sort((first, second) => first - second);
 }
 
 function matchesQualifiers(line, qualifiers) {
@@ -42,21 +54,18 @@ function matchesQualifiers(line, qualifiers) {
   return qualifiers.every((word) => areaText.includes(` ${word}`));
 }
 
-/** Yields matching lines, best first. Words after a whole name select its region or country. */
+/** Yields line offsets, best match first. Words after a whole name select a region or country. */
 function* findMatches(cityIndex, words) {
   const text = words.join(" ");
-  yield* findLines(cityIndex, `${MAIN_NAME_PREFIX}${text};`);
-  yield* findLines(cityIndex, `${ALTERNATE_NAME_PREFIX}${text};`);
-  yield* findLines(cityIndex, `${MAIN_NAME_PREFIX}${text}`);
-  yield* findLines(cityIndex, `${ALTERNATE_NAME_PREFIX}${text}`);
+  yield* listExactMatches(cityIndex, text);
+  yield* findLineOffsets(cityIndex, `${MAIN_NAME_PREFIX}${text}`);
+  yield* findLineOffsets(cityIndex, `${ALTERNATE_NAME_PREFIX}${text}`);
 
   for (let nameLength = words.length - 1; nameLength > 0; nameLength -= 1) {
-    const name = words.slice(0, nameLength).join(" ");
-    for (const prefix of [MAIN_NAME_PREFIX, ALTERNATE_NAME_PREFIX]) {
-      for (const line of findLines(cityIndex, `${prefix}${name};`)) {
-        if (matchesQualifiers(line, words.slice(nameLength))) yield line;
-      }
-    }
+    const offsets = listExactMatches(cityIndex, words.slice(0, nameLength).join(" "));
+    yield* offsets.filter((offset) =>
+      matchesQualifiers(readLine(cityIndex, offset), words.slice(nameLength)),
+    );
   }
 }
 
@@ -66,8 +75,8 @@ export function searchCities(cityIndex, query) {
   if (text.length < MIN_QUERY_LENGTH) return [];
 
   const lines = new Set();
-  for (const line of findMatches(cityIndex, text.split(" "))) {
-    lines.add(line);
+  for (const offset of findMatches(cityIndex, text.split(" "))) {
+    lines.add(readLine(cityIndex, offset));
     if (lines.size === MAX_RESULT_COUNT) break;
   }
   return [...lines].map(parseCityLine);
