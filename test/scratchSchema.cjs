@@ -22,10 +22,10 @@ async function createScratchSchema() {
     databaseUrl: url.href,
     queryRows,
 
-    /** Terminates the connections that were opened with `databaseUrl`, and no others. */
+    /** Terminates only the connections opened with `databaseUrl`, and waits for them to end. */
     terminateConnections: () =>
       queryRows(
-        "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE application_name = $1",
+        "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE application_name = $1",
         [name],
       ),
 

@@ -33,8 +33,8 @@ export function buildApp({
 }) {
   const app = Fastify({
     ...getLoggingOptions(logLevel),
-    // A misspelt property is refused, where Fastify's default would drop it silently.
-    ajv: { customOptions: { removeAdditional: false } },
+    // The defaults would drop a misspelt property, and accept " " and "Infinity" as numbers.
+    ajv: { customOptions: { coerceTypes: false, removeAdditional: false } },
     frameworkErrors: handleError,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: trustedProxies.length > 0 && trustedProxies,

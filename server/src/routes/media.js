@@ -1,5 +1,6 @@
 import { MAX_CHUNK_BYTES, MAX_CHUNKS_PER_MEDIA } from "../../../rules/limits.js";
 import { ApiError, throwIfRefused } from "../errors.js";
+import { createNumberParser } from "./numberParser.js";
 import {
   buildBackupErrorSchemas,
   buildObjectSchema,
@@ -64,6 +65,8 @@ const deleteMediaSchema = {
 };
 
 export async function registerMediaRoutes(app, { store, mediaQuota }) {
+  const preValidation = createNumberParser("params", ["chunkIndex"]);
+
   // A chunk is opaque bytes, whatever its declared content type.
   app.removeAllContentTypeParsers();
   app.addContentTypeParser("*", { parseAs: "buffer" }, (request, bytes, done) => done(null, bytes));
@@ -74,7 +77,7 @@ export async function registerMediaRoutes(app, { store, mediaQuota }) {
 
   app.put(
     CHUNK_PATH,
-    { schema: putChunkSchema, bodyLimit: MAX_CHUNK_BYTES },
+    { schema: putChunkSchema, bodyLimit: MAX_CHUNK_BYTES, preValidation },
     async ({ body: bytes, params, tokenHash }, reply) => {
       if (!bytes?.length) throw new ApiError("invalidRequest", { message: "body is empty" });
       throwIfRefused(await store.putChunk(tokenHash, { ...params, bytes }, mediaQuota));
@@ -82,7 +85,7 @@ export async function registerMediaRoutes(app, { store, mediaQuota }) {
     },
   );
 
-  app.get(CHUNK_PATH, { schema: getChunkSchema }, async ({ params, tokenHash }) => {
+  app.get(CHUNK_PATH, { schema: getChunkSchema, preValidation }, async ({ params, tokenHash }) => {
     const bytes = await store.getChunk(tokenHash, params);
     if (!bytes) throw new ApiError("noChunk");
     return bytes;

@@ -1,3 +1,4 @@
+import { createNumberParser } from "./numberParser.js";
 import { buildErrorSchemas, buildObjectSchema } from "./schemas.js";
 
 const schema = {
@@ -24,5 +25,8 @@ const schema = {
 
 export async function registerWeatherRoute(app, { weatherService, maxPerMinute }) {
   const config = { rateLimit: { max: maxPerMinute, timeWindow: "1 minute" } };
-  app.get("/weather", { schema, config }, ({ query }) => weatherService.getWeather(query));
+  const preValidation = createNumberParser("query", ["lat", "lon"]);
+  app.get("/weather", { schema, config, preValidation }, ({ query }) =>
+    weatherService.getWeather(query),
+  );
 }
