@@ -5,9 +5,10 @@
 -- serialises that install's writes across processes. A refused write changes nothing and returns
 -- a JSON object with an errorCode.
 
-CREATE FUNCTION lock_install(_token_hash bytea) RETURNS void LANGUAGE sql AS $$
-  SELECT pg_advisory_xact_lock(hashtextextended(encode(_token_hash, 'hex'), 0));
-$$;
+CREATE FUNCTION lock_install(_token_hash bytea) RETURNS void LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM pg_advisory_xact_lock(hashtextextended(encode(_token_hash, 'hex'), 0));
+END $$;
 
 CREATE VIEW backups_with_metadata AS
 SELECT *, json_build_object(
@@ -38,6 +39,7 @@ DECLARE
   _has_same_media boolean;
   _media_ids text[];
   _missing_ids text[];
+  _metadata json;
 BEGIN
   PERFORM lock_install(_token_hash);
   SELECT revision, media_list::text = _media_list::text INTO _revision, _has_same_media
@@ -73,16 +75,21 @@ BEGIN
     WHERE token_hash = _token_hash AND NOT is_referenced AND media_id = ANY (_media_ids);
   END IF;
 
-  INSERT INTO backups
-    (token_hash, revision, write_id, title, day_count, date, saved_at, snapshot, media_list)
-  VALUES (
-    _token_hash, gen_random_uuid(), _write_id, _title, _day_count, _date, now(), _snapshot,
-    _media_list
-  )
-  ON CONFLICT (token_hash) DO UPDATE SET
-    revision = excluded.revision, write_id = _write_id, title = _title, day_count = _day_count,
-    date = _date, saved_at = now(), snapshot = _snapshot, media_list = _media_list;
-  RETURN build_result(_token_hash, NULL);
+  UPDATE backups_with_metadata SET
+    revision = gen_random_uuid(), write_id = _write_id, title = _title, day_count = _day_count,
+    date = _date, saved_at = now(), snapshot = _snapshot, media_list = _media_list
+  WHERE token_hash = _token_hash
+  RETURNING metadata INTO _metadata;
+  IF NOT FOUND THEN
+    INSERT INTO backups_with_metadata
+      (token_hash, revision, write_id, title, day_count, date, saved_at, snapshot, media_list)
+    VALUES (
+      _token_hash, gen_random_uuid(), _write_id, _title, _day_count, _date, now(), _snapshot,
+      _media_list
+    )
+    RETURNING metadata INTO _metadata;
+  END IF;
+  RETURN json_build_object('current', _metadata);
 END $$;
 
 CREATE FUNCTION delete_backup(_token_hash bytea, _revision uuid) RETURNS json

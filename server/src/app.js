@@ -44,18 +44,25 @@ export function buildApp({
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((request, reply) => handleError(new ApiError("noRoute"), request, reply));
   app.addHook("onRequest", disableCaching);
-  app.addHook("onResponse", logResponse);
+  if (logLevel === "debug") app.addHook("onResponse", logResponse);
 
   app.register(swagger, { openapi: OPENAPI_HEADER });
-  app.register(cors, {
-    origin: allowedOrigins,
-    methods: ["GET", "PUT", "POST", "DELETE"],
-    exposedHeaders: ["retry-after"],
-    maxAge: PREFLIGHT_MAX_AGE_SECONDS,
-  });
+  if (allowedOrigins.length > 0) {
+    app.register(cors, {
+      origin: allowedOrigins,
+      methods: ["GET", "PUT", "POST", "DELETE"],
+      exposedHeaders: ["retry-after"],
+      maxAge: PREFLIGHT_MAX_AGE_SECONDS,
+    });
+  }
   app.register(rateLimit, {
     max: rateLimits.backupPerMinute,
     timeWindow: "1 minute",
+    addHeadersOnExceeding: {
+      "x-ratelimit-limit": false,
+      "x-ratelimit-remaining": false,
+      "x-ratelimit-reset": false,
+    },
     errorResponseBuilder: () => new ApiError("rateLimited"),
   });
 

@@ -11,12 +11,14 @@ export function hashToken(token) {
 /** Sets `request.tokenHash` on each route of `scope`, or replies 401 before reading the body. */
 export function requireInstallToken(scope) {
   scope.decorateRequest("tokenHash", null);
-  scope.addHook("onRequest", async (request, reply) => {
+  scope.addHook("onRequest", (request, reply, done) => {
     const token = request.headers.authorization?.match(AUTHORIZATION_PATTERN)?.[1];
-    if (!token) {
+    if (token) {
+      request.tokenHash = hashToken(token);
+      done();
+    } else {
       reply.header("www-authenticate", "Bearer");
-      throw new ApiError("unauthorized");
+      done(new ApiError("unauthorized"));
     }
-    request.tokenHash = hashToken(token);
   });
 }
