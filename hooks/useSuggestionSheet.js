@@ -1,50 +1,37 @@
 import { useState } from "react";
-import { useStore } from "react-redux";
-import { TICK_REFUSAL_MESSAGES } from "../constants/messages";
+import { shallowEqual, useDispatch, useSelector } from "react-redux";
 import { useServices } from "../context/ServicesContext";
 import { listMissionAmounts, sumAmounts } from "../rules/challenge/amounts";
-import { confirmSuggestion, declineSuggestion } from "../store/health/healthThunks";
+import { decideSuggestion } from "../store/health/healthThunks";
 import { selectMatchingMissions } from "../store/health/selectors";
 import { selectAmounts } from "../store/journey/selectors";
-import { toastShown } from "../store/toast/toastSlice";
-import { useAsyncAction } from "./useAsyncAction";
 
-function listOptions(state, date, suggestion) {
-  return selectMatchingMissions(state, date, suggestion).map((mission) => ({
-    mission,
-    loggedTotal: sumAmounts(listMissionAmounts(selectAmounts(state), mission, date)),
-  }));
-}
-
-export function useSuggestionSheet({ suggestion, date, onClose }) {
-  const store = useStore();
+/** Either decision removes the suggestion's chip, which unmounts the sheet. */
+export function useSuggestionSheet({ suggestion, date }) {
+  const dispatch = useDispatch();
   const { haptics, health } = useServices();
-  // Read once, so that the optimistic amount does not change the text while it is being saved.
-  const [options] = useState(() => listOptions(store.getState(), date, suggestion));
-  const [chosenId, setChosenId] = useState(options[0].mission.id);
-  const [runDecision, isSaving] = useAsyncAction((saveDecision) => saveDecision());
+  const amounts = useSelector(selectAmounts);
+  const missions = useSelector(
+    (state) => selectMatchingMissions(state, date, suggestion),
+    shallowEqual,
+  );
+  const [chosenId, setChosenId] = useState(null);
+  const chosenMission = missions.find(({ id }) => id === chosenId) ?? missions[0];
 
-  async function saveConfirmation() {
+  function confirmSuggestion() {
     haptics.playTick();
-    const { mission } = options.find((option) => option.mission.id === chosenId);
-    const result = await store.dispatch(confirmSuggestion({ suggestion, mission, date }));
-    if (result.status === "saved") onClose();
-    if (result.status === "refused") {
-      store.dispatch(toastShown(TICK_REFUSAL_MESSAGES[result.reason]));
-    }
-  }
-
-  async function saveDecline() {
-    if (await store.dispatch(declineSuggestion({ suggestion, date }))) onClose();
+    dispatch(decideSuggestion({ suggestion, mission: chosenMission, date }));
   }
 
   return {
     storeName: health.name,
-    options,
-    chosenId,
+    options: missions.map((mission) => ({
+      mission,
+      loggedTotal: sumAmounts(listMissionAmounts(amounts, mission, date)),
+    })),
+    chosenMission,
     chooseMission: setChosenId,
-    isSaving,
-    confirmSuggestion: () => runDecision(saveConfirmation),
-    declineSuggestion: () => runDecision(saveDecline),
+    confirmSuggestion,
+    declineSuggestion: () => dispatch(decideSuggestion({ suggestion, mission: null, date })),
   };
 }

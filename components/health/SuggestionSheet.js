@@ -7,11 +7,11 @@ import { formatOutcome, formatSuggestion, formatSuggestionSource } from "./sugge
 const CHOICE_TITLE = "Which mission is it for?";
 
 export default function SuggestionSheet({ suggestion, date, onClose }) {
-  const sheet = useSuggestionSheet({ suggestion, date, onClose });
+  const sheet = useSuggestionSheet({ suggestion, date });
   const hasChoice = sheet.options.length > 1;
 
   function getChoiceProps({ id }) {
-    const isChecked = id === sheet.chosenId;
+    const isChecked = id === sheet.chosenMission.id;
     return {
       role: "radio",
       "aria-checked": isChecked,
@@ -22,7 +22,7 @@ export default function SuggestionSheet({ suggestion, date, onClose }) {
 
   const footer = (
     <>
-      <Button label="Count it" disabled={sheet.isSaving} onPress={sheet.confirmSuggestion} />
+      <Button label="Count it" onPress={sheet.confirmSuggestion} />
       <Button label="Not this one" variant="plain" onPress={sheet.declineSuggestion} />
     </>
   );

@@ -15,19 +15,24 @@ export const healthSettingsSlice = createSlice({
 
 export const { healthSwitched } = healthSettingsSlice.actions;
 
-const INITIAL_STATE = { access: null, date: null, samples: [], decidedSamples: [] };
+const EMPTY_READ = { access: null, date: null, samples: [], decidedSamples: [] };
 
 /** The last read of the health store. It is never persisted. */
 export const healthSlice = createSlice({
   name: "health",
-  initialState: INITIAL_STATE,
+  initialState: { ...EMPTY_READ, isSavingDecision: false },
   reducers: {
-    healthRead: (state, { payload: result }) => ({ ...INITIAL_STATE, ...result }),
-    samplesDecided(state, { payload: samples }) {
-      state.decidedSamples.push(...samples);
+    healthRead: (state, { payload: result }) => ({ ...state, ...EMPTY_READ, ...result }),
+    decisionRequested(state) {
+      state.isSavingDecision = true;
+    },
+    decisionSettled(state, { payload: savedSamples }) {
+      state.isSavingDecision = false;
+      state.decidedSamples.push(...savedSamples);
     },
   },
-  extraReducers: (builder) => builder.addCase(healthSwitched, () => INITIAL_STATE),
+  extraReducers: (builder) =>
+    builder.addCase(healthSwitched, (state) => ({ ...state, ...EMPTY_READ })),
 });
 
-export const { healthRead, samplesDecided } = healthSlice.actions;
+export const { decisionRequested, decisionSettled, healthRead } = healthSlice.actions;

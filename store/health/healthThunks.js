@@ -8,7 +8,7 @@ import { logAmount } from "../journey/amountThunks";
 import { updateMission } from "../journey/challengeThunks";
 import { selectToday } from "../journey/selectors";
 import { setTicks } from "../journey/tickThunks";
-import { healthRead, healthSwitched, samplesDecided } from "./healthSlice";
+import { decisionRequested, decisionSettled, healthRead, healthSwitched } from "./healthSlice";
 import { selectIsHealthEnabled, selectLinkableMissions } from "./selectors";
 
 // A change of time zone can move a decided sample forward by up to two dates.
@@ -72,33 +72,36 @@ export function enableHealth() {
   };
 }
 
-/**
- * Adds `suggestion` to the mission's amounts, or ticks the mission if it has no target in a
- * matching unit. Resolves like `setTicks`.
- */
-export function confirmSuggestion({ suggestion, mission, date }) {
-  return async (dispatch) => {
-    const { samples } = suggestion;
-    const missionId = mission.id;
-    const value = getSuggestedAmount(suggestion, mission);
-    const change = {
-      date,
-      source: "health",
-      writeRelated: (connection) => insertHealthDecisions(connection, { date, samples, missionId }),
-    };
-    const result = await dispatch(
-      value === null
-        ? setTicks({ ...change, missionIds: [missionId], isTicked: true })
-        : logAmount({ ...change, missionId, value }),
-    );
-    if (result.status === "saved") dispatch(samplesDecided(samples));
-    return result;
-  };
+/** Adds an amount, or ticks the mission if it has no target in a matching unit. */
+function countSuggestion({ suggestion, mission, ...change }) {
+  const value = getSuggestedAmount(suggestion, mission);
+  return value === null
+    ? setTicks({ ...change, source: "health", missionIds: [mission.id], isTicked: true })
+    : logAmount({ ...change, source: "health", missionId: mission.id, value });
 }
 
-export function declineSuggestion({ suggestion: { samples }, date }) {
-  return commitWrite({
-    write: (connection) => insertHealthDecisions(connection, { date, samples, missionId: null }),
-    actions: [samplesDecided(samples)],
-  });
+/**
+ * Counts `suggestion` towards `mission`, or declines it if `mission` is null. It is offered again
+ * only if the write is rolled back. A call made while another is being saved is ignored.
+ */
+export function decideSuggestion({ suggestion, mission, date }) {
+  return async (dispatch, getState) => {
+    if (getState().health.isSavingDecision) return;
+
+    const { samples } = suggestion;
+    const missionId = mission?.id ?? null;
+    const write = (connection) => insertHealthDecisions(connection, { date, samples, missionId });
+
+    async function saveDecision() {
+      if (mission === null) return dispatch(commitWrite({ write }));
+      const { status } = await dispatch(
+        countSuggestion({ suggestion, mission, date, writeRelated: write }),
+      );
+      return status === "saved";
+    }
+
+    dispatch(decisionRequested());
+    const isSaved = await saveDecision();
+    dispatch(decisionSettled(isSaved ? samples : []));
+  };
 }

@@ -44,7 +44,8 @@ export function selectMatchingMissions(state, date, suggestion) {
 
 /** The suggestion to show in the mission's card, or null. Only one card at a time has one. */
 export function selectMissionSuggestion(state, missionId, date) {
-  if (state.health.date !== date || selectTickRefusal(state, date) !== null) return null;
+  if (state.health.date !== date || state.health.isSavingDecision) return null;
+  if (selectTickRefusal(state, date) !== null) return null;
   for (const suggestion of selectSuggestions(state)) {
     const [firstMission] = selectMatchingMissions(state, date, suggestion);
     if (firstMission) return firstMission.id === missionId ? suggestion : null;
