@@ -60,6 +60,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      "import/named": "error",
       "import/order": ["warn", { alphabetize: { order: "asc", caseInsensitive: true } }],
       "import/no-restricted-paths": ["error", { zones: [...layerZones, ...isolatedZones] }],
       "no-restricted-imports": ["error", { paths: [...BARREL_IMPORTS, ...GESTURE_IMPORTS] }],

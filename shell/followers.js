@@ -1,9 +1,15 @@
+import { startBackupFollower } from "../backup/follower";
 import { startReminderFollower } from "../notifications/reminderFollower";
 import { startFeedbackFollower } from "../store/feedback/feedbackFollower";
 import { deleteOrphanFiles } from "../store/media/fileCleanup";
 import { startWidgetFollower } from "../widgets/widgetFollower";
 
-const FOLLOWER_STARTERS = [startWidgetFollower, startReminderFollower, startFeedbackFollower];
+const FOLLOWER_STARTERS = [
+  startWidgetFollower,
+  startReminderFollower,
+  startBackupFollower,
+  startFeedbackFollower,
+];
 
 /** Starts everything that follows the store. */
 export function startFollowers(runtime) {

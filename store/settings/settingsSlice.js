@@ -43,3 +43,6 @@ export const { guideMuteToggled, invitationDismissed, remindersChanged, themeCha
 export const selectTheme = (state) => state.settings.theme;
 export const selectIsGuideMuted = (state) => state.settings.isGuideMuted;
 export const selectReminderSettings = (state) => state.settings.reminders;
+export const selectAreRemindersOn = ({ settings: { reminders } }) =>
+  reminders.isReminderOn || reminders.isNudgeOn;
+export const selectDismissedInvitations = (state) => state.settings.dismissedInvitations;

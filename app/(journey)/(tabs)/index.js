@@ -1,3 +1,4 @@
+import { BackupConflictNotice } from "../../../components/backup";
 import { PhotoSlot } from "../../../components/media";
 import { PostcardOffer } from "../../../components/postcards";
 import {
@@ -32,6 +33,7 @@ export default function TodayScreen() {
       {hasChecklist ? (
         <TodayExtras day={day} trialDaysLeft={trialDaysLeft} invitation={invitation} />
       ) : null}
+      <BackupConflictNotice />
       {missDialog ? <MissDialog {...missDialog} /> : null}
     </TodayLayout>
   );
