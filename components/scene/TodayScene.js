@@ -1,30 +1,65 @@
-import { memo } from "react";
-import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { LinearGradient } from "expo-linear-gradient";
+import { memo, useState } from "react";
+import { StyleSheet, Text } from "react-native";
 import { CHALLENGE_LENGTH_DAYS } from "../../rules/limits";
-import { lightColors, spacing } from "../../src/design";
+import { textStyles } from "../../src/design";
 import { Typography } from "../ui";
-import SceneStill from "./SceneStill";
+import { TodayPainting } from "./deferred";
+import { getProgressLabel } from "./labels";
+import SkyHeading from "./SkyHeading";
+import { useSkyState } from "./useSkyState";
+
+// With large text the scene grows, so that this much of it always shows under the heading.
+const MIN_LAND_HEIGHT = 190;
 
 /** The crop around the walker, under the "Day N of 75" heading. */
-function TodayScene({ sceneId, trail, dayIndex, width, height }) {
-  const insets = useSafeAreaInsets();
+function TodayScene({ sceneId, trail, dayIndex, sky, width, height, isAnimated }) {
+  const skyState = useSkyState(sky);
+  const [headingSize, setHeadingSize] = useState(null);
+  const sceneHeight = Math.max(height, (headingSize?.height ?? 0) + MIN_LAND_HEIGHT);
+  const textStyle = { color: skyState.palette.textColor };
+
+  function measureHeading({ nativeEvent: { layout } }) {
+    // A hidden tab reports an empty layout.
+    if (layout.width > 0) setHeadingSize(layout);
+  }
+
   return (
-    <View>
-      <SceneStill sceneId={sceneId} trail={trail} width={width} height={height} />
-      <Typography
-        variant="display"
-        level={1}
-        style={[styles.title, { top: insets.top + spacing.lg }]}
+    <LinearGradient
+      colors={skyState.palette.sky.slice(0, 2)}
+      style={[styles.scene, { width, height: sceneHeight }]}
+    >
+      {headingSize ? (
+        <TodayPainting
+          sceneId={sceneId}
+          trail={trail}
+          dayIndex={dayIndex}
+          skyState={skyState}
+          width={width}
+          height={sceneHeight}
+          headingWidth={headingSize.width}
+          headingHeight={headingSize.height}
+          isAnimated={isAnimated}
+        />
+      ) : null}
+      <SkyHeading
+        caption={getProgressLabel(sceneId, trail)}
+        sky={sky}
+        skyState={skyState}
+        isFocused={isAnimated}
+        onLayout={measureHeading}
       >
-        Day {dayIndex} of {CHALLENGE_LENGTH_DAYS}
-      </Typography>
-    </View>
+        <Typography variant="display" level={1} style={textStyle}>
+          Day {dayIndex} <Text style={styles.dayCount}>of {CHALLENGE_LENGTH_DAYS}</Text>
+        </Typography>
+      </SkyHeading>
+    </LinearGradient>
   );
 }
 
 export default memo(TodayScene);
 
 const styles = StyleSheet.create({
-  title: { color: lightColors.text, left: spacing.xl, position: "absolute" },
+  scene: { overflow: "hidden" },
+  dayCount: { fontSize: textStyles.heading.fontSize },
 });

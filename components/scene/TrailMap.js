@@ -1,42 +1,64 @@
-import { ScrollView, StyleSheet } from "react-native";
-import { DAY_STATE_LABELS } from "../../constants/dayStates";
-import { useFrameSize } from "../../hooks/useFrameSize";
-import summit from "../../scenes/summit";
-import { darkColors, spacing } from "../../src/design";
-import { Touchable, Typography } from "../ui";
-import SceneStill from "./SceneStill";
-
-function getStepLabel({ dayIndex, state, sideMarks }) {
-  const earlierLabels = sideMarks.map((mark) => `${DAY_STATE_LABELS[mark]} earlier`);
-  return `Day ${dayIndex}, ${[DAY_STATE_LABELS[state], ...earlierLabels].join(", ").toLowerCase()}`;
-}
+import { LinearGradient } from "expo-linear-gradient";
+import { memo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../../src/design";
+import { Typography } from "../ui";
+import { MapPainting } from "./deferred";
+import { getProgressLabel } from "./labels";
+import SkyHeading from "./SkyHeading";
+import { useSkyState } from "./useSkyState";
 
 /** The whole map, filling its parent. `onStepPress` receives a day number. */
-export default function TrailMap({ title, sceneId, trail, onStepPress }) {
-  const { width } = useFrameSize();
-  const scale = width / 390;
+function TrailMap({ title, sceneId, trail, dayIndex, sky, isAnimated, onStepPress }) {
+  const skyState = useSkyState(sky);
+  const [viewport, setViewport] = useState(null);
+  const [zenithColor] = skyState.palette.sky;
+
+  function measureViewport({ nativeEvent: { layout } }) {
+    // A hidden tab reports an empty layout.
+    if (layout.width > 0) setViewport(layout);
+  }
+
   return (
-    <ScrollView>
-      <SceneStill sceneId={sceneId} trail={trail} width={width} height={844 * scale} />
-      <Typography variant="title" level={1} style={styles.title}>
-        {title}
-      </Typography>
-      {trail.steps.map((step, index) => (
-        <Touchable
-          key={step.dayIndex}
-          label={getStepLabel(step)}
-          onPress={() => onStepPress(step.dayIndex)}
-          style={[
-            styles.step,
-            { left: summit.stepPoints[index].x * scale, top: summit.stepPoints[index].y * scale },
-          ]}
-        />
-      ))}
-    </ScrollView>
+    <View style={[styles.area, { backgroundColor: zenithColor }]}>
+      <SkyHeading
+        caption={`Day ${dayIndex} · ${getProgressLabel(sceneId, trail)}`}
+        sky={sky}
+        skyState={skyState}
+        isFocused={isAnimated}
+      >
+        <Typography variant="title" level={1} style={{ color: skyState.palette.textColor }}>
+          {title}
+        </Typography>
+      </SkyHeading>
+      <View style={styles.area} onLayout={measureViewport}>
+        {viewport ? (
+          <MapPainting
+            sceneId={sceneId}
+            trail={trail}
+            skyState={skyState}
+            width={viewport.width}
+            height={viewport.height}
+            isAnimated={isAnimated}
+            onStepPress={onStepPress}
+          />
+        ) : null}
+        <LinearGradient colors={[zenithColor, `${zenithColor}00`]} style={styles.fade} />
+      </View>
+    </View>
   );
 }
 
+export default memo(TrailMap);
+
 const styles = StyleSheet.create({
-  title: { color: darkColors.text, left: spacing.xl, position: "absolute", top: spacing.xxxl },
-  step: { height: 10, margin: -5, position: "absolute", width: 10 },
+  area: { flex: 1, overflow: "hidden" },
+  fade: {
+    height: spacing.xxxl,
+    left: 0,
+    pointerEvents: "none",
+    position: "absolute",
+    right: 0,
+    top: 0,
+  },
 });

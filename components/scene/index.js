@@ -1,5 +1,4 @@
-export { default as PolicyVignette } from "./PolicyVignette";
+export { PolicyVignette, SceneStill, StepMarker } from "./deferred";
 export { default as ScenePicker } from "./ScenePicker";
-export { default as SceneStill } from "./SceneStill";
 export { default as TodayScene } from "./TodayScene";
 export { default as TrailMap } from "./TrailMap";

@@ -1,0 +1,46 @@
+import { useDeferredValue } from "react";
+import { StyleSheet, View } from "react-native";
+import Progress from "./Progress";
+import Sky from "./Sky";
+import Terrain from "./Terrain";
+
+/** The renderer that every view of a scene shares. A change of `trail` redraws only `Progress`. */
+export default function Painting({
+  frame,
+  skyState,
+  trail,
+  textBox,
+  zenithY,
+  isMoving = false,
+  onReady,
+}) {
+  // Deferred, so that a tick is painted before the steps or a change of light are drawn.
+  const deferredSkyState = useDeferredValue(skyState);
+  const deferredTrail = useDeferredValue(trail);
+  const { palette, shadeDirection } = deferredSkyState;
+  return (
+    <View aria-hidden style={[styles.painting, { height: frame.height, width: frame.width }]}>
+      <Sky
+        frame={frame}
+        skyState={deferredSkyState}
+        textBox={textBox}
+        zenithY={zenithY}
+        isMoving={isMoving}
+      />
+      <Terrain
+        key={frame.scene.id}
+        frame={frame}
+        palette={palette}
+        shadeDirection={shadeDirection}
+        onReady={onReady}
+      />
+      {deferredTrail ? (
+        <Progress frame={frame} trail={deferredTrail} palette={palette} isMoving={isMoving} />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  painting: { overflow: "hidden", pointerEvents: "none" },
+});

@@ -1,0 +1,59 @@
+import { useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { getTodayFrame } from "../../../scenes/layout/cameras";
+import { isOverTerrain } from "../../../scenes/layout/frame";
+import { getScene } from "../../../scenes/registry";
+import { radii, spacing } from "../../../src/design";
+import FadingPainting from "./FadingPainting";
+import Precipitation from "./Precipitation";
+import { useIsMoving } from "./useIsMoving";
+
+export default function TodayPainting({
+  sceneId,
+  trail,
+  dayIndex,
+  skyState,
+  width,
+  height,
+  headingWidth,
+  headingHeight,
+  isAnimated,
+}) {
+  const topInset = useSafeAreaInsets().top;
+  const isMoving = useIsMoving(isAnimated);
+  const textBox = useMemo(
+    () => ({ right: headingWidth, bottom: headingHeight }),
+    [headingWidth, headingHeight],
+  );
+  const frame = useMemo(
+    () => getTodayFrame(getScene(sceneId), { dayIndex, width, height, topInset, textBox }),
+    [sceneId, dayIndex, width, height, topInset, textBox],
+  );
+  const { conditions, sky } = skyState.palette;
+  const plate = {
+    backgroundColor: sky[1],
+    height: headingHeight - topInset,
+    top: topInset + spacing.sm,
+    width: headingWidth,
+  };
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <FadingPainting
+        frame={frame}
+        skyState={skyState}
+        trail={trail}
+        textBox={textBox}
+        zenithY={topInset}
+        isMoving={isMoving}
+      />
+      <Precipitation conditions={conditions} width={width} height={height} isMoving={isMoving} />
+      {isOverTerrain(frame, textBox) ? <View style={[styles.plate, plate]} /> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plate: { borderRadius: radii.lg, left: spacing.xl / 2, position: "absolute" },
+});
