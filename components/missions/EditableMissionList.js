@@ -1,61 +1,96 @@
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
-import { ListGroup, ListRow } from "../ui";
+import { StyleSheet, View } from "react-native";
+import { formatAmount } from "../../rules/challenge/amounts";
+import { createLazyComponent, ListGroup, ListRow } from "../ui";
 import { KIND_ICONS, KIND_LABELS } from "./kinds";
-import MissionEditor from "./MissionEditor";
+
+const MissionEditor = createLazyComponent(() => import("../guide"), "MissionEditor");
 
 const NEW_MISSION = { id: null, spokenText: "", kind: "other", target: null, unit: null };
+
+function describeMission(mission) {
+  const kindLabel = KIND_LABELS[mission.kind];
+  return mission.target === null
+    ? kindLabel
+    : `${kindLabel} · ${formatAmount(mission.target, mission)}`;
+}
 
 /**
  * Lists `missions` and opens an editor for each. `onAdd(fields)`, `onChange(id, fields)` and
  * `onRemove(id)` may resolve to false, which keeps the editor open. Omit `onRemove` to hide it.
+ * `onUnsavedEditChange` reports the editor's text; pass it back as `unsavedEdit` to restore it.
  */
 export default function EditableMissionList({
   title,
   footer,
   missions,
+  unsavedEdit = null,
+  renderRowActions,
   onAdd,
   onChange,
   onMove,
   onRemove,
+  onUnsavedEditChange,
 }) {
-  const [editedMission, setEditedMission] = useState(null);
-  const editedIndex = missions.findIndex(({ id }) => id === editedMission?.id);
+  const [edit, setEdit] = useState(unsavedEdit);
+  const editedIndex = missions.findIndex(({ id }) => id === edit?.missionId);
+  const editedMission = missions[editedIndex] ?? NEW_MISSION;
   const isNew = editedIndex === -1;
 
+  function changeEdit(nextEdit) {
+    setEdit(nextEdit);
+    onUnsavedEditChange?.(nextEdit);
+  }
+
+  function openEditor({ id, spokenText }) {
+    changeEdit({ missionId: id, spokenText });
+  }
+
   async function closeOnSuccess(result) {
-    if ((await result) !== false) setEditedMission(null);
+    if ((await result) !== false) changeEdit(null);
   }
 
   return (
     <>
       <ListGroup title={title} footer={footer}>
-        {missions.map((mission) => (
-          <ListRow
-            key={mission.id}
-            icon={KIND_ICONS[mission.kind]}
-            label={mission.spokenText}
-            value={KIND_LABELS[mission.kind]}
-            onPress={() => setEditedMission(mission)}
-          />
+        {missions.map((mission, index) => (
+          <View key={mission.id} style={styles.row}>
+            <View style={styles.mission}>
+              <ListRow
+                icon={KIND_ICONS[mission.kind]}
+                label={mission.spokenText}
+                description={describeMission(mission)}
+                onPress={() => openEditor(mission)}
+              />
+            </View>
+            {renderRowActions?.(mission, index)}
+          </View>
         ))}
-        <ListRow icon={Plus} label="Add a mission" onPress={() => setEditedMission(NEW_MISSION)} />
+        <ListRow icon={Plus} label="Add a mission" onPress={() => openEditor(NEW_MISSION)} />
       </ListGroup>
-      {editedMission ? (
+      {edit ? (
         <MissionEditor
           mission={editedMission}
+          spokenText={edit.spokenText}
           index={editedIndex}
           otherTexts={missions
             .filter(({ id }) => id !== editedMission.id)
             .map(({ spokenText }) => spokenText)}
+          onChangeText={(spokenText) => changeEdit({ ...edit, spokenText })}
           onSave={(fields) =>
             closeOnSuccess(isNew ? onAdd(fields) : onChange(editedMission.id, fields))
           }
           onMove={(toIndex) => onMove(editedIndex, toIndex)}
           onRemove={onRemove && !isNew ? () => closeOnSuccess(onRemove(editedMission.id)) : null}
-          onClose={() => setEditedMission(null)}
+          onClose={() => changeEdit(null)}
         />
       ) : null}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row" },
+  mission: { flex: 1, justifyContent: "center" },
+});

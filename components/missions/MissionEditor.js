@@ -1,9 +1,8 @@
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { MISSION_ERROR_MESSAGES } from "../../rules/challenge/validationMessages";
-import { MISSION_KINDS, validateMissionText } from "../../rules/challenge/missions";
+import { useMissionForm } from "../../hooks/useMissionForm";
+import { MISSION_KINDS } from "../../rules/challenge/missions";
 import { spacing } from "../../src/design";
 import { Button, ChoiceChips, RoundButton, Sheet, TextField, Typography } from "../ui";
 import { KIND_ICONS, KIND_LABELS } from "./kinds";
@@ -17,27 +16,20 @@ const KIND_OPTIONS = MISSION_KINDS.map((kind) => ({
 /** `index` is the mission's index in its list, or -1 for a new mission. */
 export default function MissionEditor({
   mission,
+  spokenText,
   index,
   otherTexts,
+  onChangeText,
   onSave,
   onMove,
   onRemove,
   onClose,
 }) {
-  const [spokenText, setSpokenText] = useState(mission.spokenText);
-  const [kind, setKind] = useState(mission.kind);
-  const [errorCode, setErrorCode] = useState(null);
-
-  function saveMission() {
-    const code = validateMissionText(spokenText.trim(), otherTexts);
-    setErrorCode(code);
-    if (code === null)
-      onSave({ spokenText: spokenText.trim(), kind, target: mission.target, unit: mission.unit });
-  }
+  const form = useMissionForm({ mission, spokenText, otherTexts, onSave });
 
   const footer = (
     <>
-      <Button label="Save" onPress={saveMission} />
+      <Button label="Save" onPress={form.submitForm} />
       {onRemove ? <Button label="Remove mission" variant="plain" onPress={onRemove} /> : null}
     </>
   );
@@ -46,17 +38,38 @@ export default function MissionEditor({
     <Sheet
       title={index === -1 ? "New mission" : "Edit mission"}
       footer={footer}
-      hasUnsavedInput={spokenText !== mission.spokenText}
+      hasUnsavedInput={form.isDirty}
       onClose={onClose}
     >
       <TextField
         label="Mission"
         multiline
         value={spokenText}
-        error={MISSION_ERROR_MESSAGES[errorCode]}
-        onChangeText={setSpokenText}
+        error={form.textError}
+        onChangeText={onChangeText}
       />
-      <ChoiceChips label="Kind" options={KIND_OPTIONS} value={kind} onChange={setKind} />
+      <ChoiceChips
+        label="Kind"
+        options={KIND_OPTIONS}
+        value={form.kind}
+        onChange={form.selectKind}
+      />
+      <TextField
+        label="Daily target (optional)"
+        inputMode="decimal"
+        placeholder="None"
+        value={form.targetInput.text}
+        error={form.targetError}
+        onChangeText={(text) => form.changeTarget({ text })}
+      />
+      {form.targetInput.text === "" ? null : (
+        <ChoiceChips
+          label="Unit"
+          options={form.unitOptions}
+          value={form.targetInput.unit}
+          onChange={(unit) => form.changeTarget({ unit })}
+        />
+      )}
       {index !== -1 && otherTexts.length > 0 ? (
         <View style={styles.orderRow}>
           <Typography tone="textMuted" aria-live="polite" style={styles.orderLabel}>

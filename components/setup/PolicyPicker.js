@@ -32,7 +32,7 @@ export default function PolicyPicker({
               aria-checked={isSelected}
               onPress={() => onSelectPolicy(option)}
             >
-              <PolicyVignette policy={option} height={88} />
+              <PolicyVignette policy={option} height={76} />
               <View style={styles.summary}>
                 <View style={styles.texts}>
                   <Typography variant="heading">{name}</Typography>

@@ -16,7 +16,7 @@ export const VERBS = `abstain, add, aim, answer, apply, arrive, ask, attend, avo
   snap, solve, sort, speak, spend, stand, start, stay, stick, stop, swap, sweep, switch, take, talk,
   teach, tell, thank, tidy, track, try, turn, unplug, update, use, vacuum, visit, visuali[sz]e,
   volunteer, wake, wash, watch, wear, weigh, wind, wipe, write,
-  achieve, allow, begin, burn, carry, change, charge, chat, collect, commit, contact, cuddle, decrease,
+  achieve, allow, begin, burn, carry, change, charge, chat, collect, commit(?= to), contact, cuddle, decrease,
   drive, drop, dust, earn, explore, greet, grow, hang, improve, increase, invest, iron, join, jot,
   measure, mop, note(?= \\d| down| my), notice, prioriti[sz]e, push(?! ups?), recycle, remove,
   repeat, replace, resist, sell, share, shave, sip, soak, submit, tackle, think(?= of| about), unload,
