@@ -8,8 +8,8 @@ export const APP_URL = "cairnlight://";
 
 const MESSAGES = {
   noChallenge: { title: "Your trail awaits", message: "Tap to begin your 75 days." },
-  finished: { title: "You made it", message: "All 75 days walked. Your postcard is ready." },
-  ended: { title: "A walk well kept", message: "Begin another whenever you like." },
+  finished: { title: "You made it", message: "All 75 days. Tap for your postcard." },
+  ended: { title: "Every step is kept", message: "Begin another whenever you like." },
   unconfirmed: { title: "How’s the trail?", message: "Tap to see how far you’ve come." },
   locked: { title: "Your trail is waiting", message: "Every step is kept. Tap to walk on." },
 };
@@ -31,11 +31,11 @@ function getNote({ yesterdayState, isRest }) {
  */
 export function presentView(view) {
   const { date, status } = view;
-  const base = { date, dateLabel: formatDate(date, "EEE d MMM"), url: APP_URL };
-  if (status !== "active") return { ...base, ...MESSAGES[status], missions: [] };
+  if (status !== "active") return { date, url: APP_URL, ...MESSAGES[status], missions: [] };
 
   return {
-    ...base,
+    date,
+    dateLabel: formatDate(date, "EEE d MMM"),
     url: view.yesterdayState === "unknown" ? `${APP_URL}trail?date=${addDays(date, -1)}` : APP_URL,
     title: `Day ${view.dayIndex}`,
     titleSuffix: `of ${CHALLENGE_LENGTH_DAYS}`,

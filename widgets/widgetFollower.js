@@ -1,5 +1,6 @@
 import { toLocalDate } from "../rules/dates";
 import { collectExternalTicks } from "../store/externalTicks/externalTickThunks";
+import { subscribeToSelector } from "../store/subscribeToSelector";
 import { createTaskQueue } from "../utils/createTaskQueue";
 import { runAfterPaint } from "../utils/scheduling";
 import { selectWidgetViews } from "./selectWidgetViews";
@@ -23,7 +24,7 @@ export function createWidgetSync({ store, services: { clock, widgetHost } }) {
   return () => enqueueTask(syncWidgets);
 }
 
-/** Keeps the widgets in step with the store. Returns the unsubscribe function. */
+/** Synchronizes the widgets with the store. Returns the unsubscribe function. */
 export function startWidgetFollower({ store, services }) {
   if (!services.widgetHost) return () => {};
 
@@ -36,9 +37,11 @@ export function startWidgetFollower({ store, services }) {
   }
 
   scheduleSync();
-  const unsubscribe = store.subscribe(scheduleSync);
+  const unsubscribeFunctions = [(state) => state.journey, (state) => state.access].map((selector) =>
+    subscribeToSelector(store, selector, scheduleSync),
+  );
   return () => {
-    unsubscribe();
+    unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     cancelSync();
   };
 }

@@ -12,7 +12,7 @@ describe("sessions", () => {
     ["contained", ["07:10", "07:30"], [45]],
     ["overlapping", ["07:30", "08:15"], [75]],
     ["consecutive", ["07:45", "08:15"], [45, 30]],
-  ])("07:00 to 07:45 and an %s session", (_, times, expectedValues) => {
+  ])("07:00 to 07:45 with a second, %s session", (_, times, expectedValues) => {
     expect(listValues([createSession("07:00", "07:45"), createSession(...times)])).toEqual(
       expectedValues,
     );

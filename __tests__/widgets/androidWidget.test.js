@@ -17,6 +17,10 @@ jest.mock("react-native-android-widget/lib/commonjs/AndroidWidget", () => ({
   },
 }));
 
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+
 const TODAY = "2027-01-12";
 const WATER = "Drink three litres of water";
 
@@ -118,6 +122,18 @@ test("a task that runs twice does not undo a later untick", async () => {
   await runTap();
 
   expect(app.select(selectTickedMissionIds, TODAY)).toEqual([]);
+});
+
+test("a tap whose write is rolled back is applied by the next update", async () => {
+  const { app, runTask, tapMission } = await addWidget();
+  app.services.connection.writeError = new Error("database is locked");
+  await tapMission(WATER);
+  app.services.connection.writeError = null;
+
+  await runTask("WIDGET_UPDATE");
+
+  expect(app.select(selectTickedMissionIds, TODAY)).toHaveLength(1);
+  expect(await widgetHost.readEvents()).toEqual([]);
 });
 
 test("an update after midnight draws Day 10 with nothing ticked", async () => {

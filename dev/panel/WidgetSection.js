@@ -3,6 +3,7 @@ import { useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { useStore } from "react-redux";
 import { ChoiceChips, Typography } from "../../components/ui";
+import { useColors } from "../../context/AppearanceContext";
 import { useServices } from "../../context/ServicesContext";
 import { refreshApp } from "../../shell/lifecycle";
 import { spacing } from "../../src/design";
@@ -26,6 +27,7 @@ const SIZE_OPTIONS = [
 ];
 
 export default function WidgetSection({ onDone }) {
+  const colors = useColors();
   const runtime = { store: useStore(), services: useServices() };
   const [platform, setPlatform] = useState("ios");
   const [size, setSize] = useState("medium");
@@ -52,7 +54,7 @@ export default function WidgetSection({ onDone }) {
         horizontal
         role="group"
         aria-label="Widget preview"
-        style={styles.preview}
+        style={[styles.preview, { backgroundColor: colors.sage }]}
         contentContainerStyle={styles.previewContent}
       >
         <Preview size={size} runtime={runtime} onOpenUrl={openApp} />
@@ -66,5 +68,5 @@ export default function WidgetSection({ onDone }) {
 
 const styles = StyleSheet.create({
   preview: { marginHorizontal: -spacing.lg },
-  previewContent: { flexGrow: 1, justifyContent: "center" },
+  previewContent: { flexGrow: 1, justifyContent: "center", paddingVertical: spacing.md },
 });

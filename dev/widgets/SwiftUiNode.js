@@ -84,6 +84,14 @@ export default function SwiftUiNode({ node, isInRow = false, onPress }) {
   const children = node.children.map((child, index) => (
     <SwiftUiNode key={index} node={child} isInRow={type === "HStack"} onPress={onPress} />
   ));
+  if (type === "ZStack") {
+    return (
+      <View style={[style, { justifyContent: "center" }]}>
+        {children[0]}
+        <View style={{ position: "absolute", right: 0 }}>{children[1]}</View>
+      </View>
+    );
+  }
   if (type === "Button") {
     const label = [modifiers.accessibilityLabel, modifiers.accessibilityValue ?? []]
       .flat()

@@ -1,7 +1,7 @@
 import { renderMissionsLayout } from "../../widgets/widgetKit/renderMissionsLayout";
 import { movableClock } from "../movableClock";
 
-const VIEW_NAMES = "Button Capsule HStack Image ProgressView Spacer Text VStack".split(" ");
+const VIEW_NAMES = "Button Capsule HStack Image ProgressView Spacer Text VStack ZStack".split(" ");
 
 const MODIFIER_NAMES = `accessibilityLabel accessibilityValue background buttonStyle
   containerBackground contentShape font foregroundStyle frame lineLimit minimumScaleFactor padding

@@ -44,7 +44,9 @@ export function collectExternalTicks() {
       const events = (await widgetHost?.readEvents()) ?? [];
       events.sort((first, second) => Date.parse(first.at) - Date.parse(second.at));
       for (const event of events) {
-        if (await dispatch(applyTickEvent(event))) processedIds.push(event.id);
+        // Later events wait, so that a retry cannot reorder a tick and its untick.
+        if (!(await dispatch(applyTickEvent(event)))) break;
+        processedIds.push(event.id);
       }
     } catch (error) {
       logError(error);

@@ -1,6 +1,7 @@
 import { toLocalDate } from "../../rules/dates";
 import { applyTickEvent } from "../../store/externalTicks/externalTickThunks";
-import { selectWidgetViews } from "../selectWidgetViews";
+import { createWidgetSync } from "../widgetFollower";
+import { deferEvent } from "./deferredEvents";
 
 /** `clickedAtMs` is added by patches/react-native-android-widget, since the task can run late. */
 function toTickEvent({ missionId, date, isTicked, clickedAtMs }) {
@@ -25,16 +26,15 @@ export function createTaskHandler({ loadRuntime, onTicked }) {
     if (widgetAction === "WIDGET_DELETED") return;
 
     const runtime = await loadRuntime();
-    const { store, services } = runtime;
     const isTap = widgetAction === "WIDGET_CLICK";
-    if (isTap) await store.dispatch(applyTickEvent(toTickEvent(clickActionData)));
+    if (isTap) {
+      const event = toTickEvent(clickActionData);
+      const isProcessed = await runtime.store.dispatch(applyTickEvent(event));
+      if (!isProcessed) await deferEvent(event);
+    }
 
-    const { clock, widgetHost } = services;
-    const today = toLocalDate(clock.now());
-    await widgetHost.publishViews(
-      selectWidgetViews(store.getState(), today, widgetHost.dayCount),
-      [],
-    );
+    const syncWidgets = createWidgetSync(runtime);
+    await syncWidgets();
     if (isTap) await onTicked?.(runtime);
   };
 }

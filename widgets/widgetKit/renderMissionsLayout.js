@@ -1,5 +1,5 @@
 /* eslint react/jsx-no-undef: ["error", { "allowGlobals": true }], no-redeclare: "off" */
-/* global Button, Capsule, HStack, Image, ProgressView, Spacer, Text, VStack */
+/* global Button, Capsule, HStack, Image, ProgressView, Spacer, Text, VStack, ZStack */
 /* global accessibilityLabel, accessibilityValue, background, buttonStyle, containerBackground,
    contentShape, font, foregroundStyle, frame, lineLimit, minimumScaleFactor, padding, shapes, tint,
    widgetURL */
@@ -38,16 +38,16 @@ export function renderMissionsLayout(props, environment) {
     return { id: mission.id, text: mission.spokenText, isTicked: (lastEvent ?? mission).isTicked };
   });
   const tickedCount = missions.filter((mission) => mission.isTicked).length;
-  const isDone = tickedCount === missions.length;
 
   // Small and medium widgets give their first cell to the header.
   const columnCount = isSmall || (isLarge && missions.length <= 5) ? 1 : 2;
-  const rowCount = isLarge ? 5 : 3;
+  const largeRowCount = missions.length > 4 * columnCount ? 5 : 4;
+  const rowCount = isLarge ? largeRowCount : 3;
   const pageSize = columnCount * rowCount - (isLarge ? 0 : 1);
   const pageCount = Math.ceil(missions.length / pageSize);
-  const firstOpenIndex = isDone ? 0 : missions.findIndex((mission) => !mission.isTicked);
+  const firstUntickedIndex = missions.findIndex((mission) => !mission.isTicked);
   const pageKey = `${environment.widgetFamily}PageIndex`;
-  const pageIndex = props[pageKey] ?? Math.floor(firstOpenIndex / pageSize);
+  const pageIndex = props[pageKey] ?? Math.floor(Math.max(0, firstUntickedIndex) / pageSize);
 
   function toggleMission(mission) {
     const now = new Date();
@@ -115,32 +115,26 @@ export function renderMissionsLayout(props, environment) {
   function renderHeader() {
     const size = isLarge ? fontSizes.label : fontSizes.caption;
     const titleSize = isLarge ? fontSizes.banner : fontSizes.title;
-    const count = isSmall
-      ? `${tickedCount}/${missions.length}`
-      : `${tickedCount} of ${missions.length}`;
+    const suffixSize = isLarge ? fontSizes.title : size;
+    const textModifiers = [
+      padding({ leading: spacing.sm }),
+      frame({ maxWidth: Infinity, alignment: "leading" }),
+    ];
     return (
-      <HStack
-        key="header"
-        spacing={0}
-        modifiers={[padding({ leading: spacing.sm }), frame({ maxWidth: Infinity })]}
-      >
-        <VStack alignment="leading" spacing={0}>
-          {renderText(`${props.dateLabel} · ${count}`, { size })}
+      <ZStack key="header" alignment="trailing">
+        <VStack alignment="leading" spacing={0} modifiers={textModifiers}>
+          {renderText(`${props.dateLabel} · ${tickedCount} of ${missions.length}`, { size })}
           <HStack alignment="firstTextBaseline" spacing={spacing.xs}>
             {renderText(props.title, { size: titleSize, color: colors.text, isSerif: true })}
-            {renderText(props.titleSuffix, {
-              size: isLarge ? fontSizes.title : size,
-              isSerif: true,
-            })}
+            {renderText(props.titleSuffix, { size: suffixSize, isSerif: true })}
           </HStack>
           {props.note ? renderText(props.note, { size, color: colors.amberText }) : null}
         </VStack>
-        <Spacer minLength={0} />
-        {pageCount > 1 ? renderPager() : null}
-        {isLarge ? (
-          <VStack modifiers={[padding({ trailing: spacing.sm })]}>{renderCairn(1.4)}</VStack>
-        ) : null}
-      </HStack>
+        <HStack spacing={0} modifiers={[padding({ trailing: isLarge ? spacing.sm : 0 })]}>
+          {pageCount > 1 ? renderPager() : null}
+          {isLarge ? renderCairn(1.4) : null}
+        </HStack>
+      </ZStack>
     );
   }
 
