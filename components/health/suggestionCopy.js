@@ -22,6 +22,6 @@ export function formatOutcome(suggestion, mission, loggedTotal) {
   const amount = getSuggestedAmount(suggestion, mission);
   if (amount === null) return "Ticks this mission";
   const total = loggedTotal + amount;
-  const progress = `Makes ${formatProgress(total, mission)}`;
-  return isTargetReached(total, mission) ? `${progress} and ticks it` : progress;
+  if (isTargetReached(total, mission)) return "Reaches the target and ticks it";
+  return `Brings today to ${formatProgress(total, mission)}`;
 }
