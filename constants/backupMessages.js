@@ -1,7 +1,5 @@
 const STORAGE_MESSAGE =
   "That couldn’t be finished, so nothing has changed. Check your phone’s free space and try again.";
-const FULL_MESSAGE =
-  "Your journey is larger than the cloud copy can hold. Delete a few clips, or export it as a file.";
 
 const ERROR_MESSAGES = {
   codeLength: "A recovery code has 32 letters and digits, in eight groups of four.",
@@ -14,7 +12,8 @@ const ERROR_MESSAGES = {
   newerVersion: "This copy comes from a newer Cairnlight. Update the app, then try again.",
   noCopy: "There’s no cloud copy for this code. It may have been switched off.",
   oversizedFile: "That’s more than an export can hold: 64 MB of records and 64 GB of media.",
-  quotaExceeded: FULL_MESSAGE,
+  quotaExceeded:
+    "Your days are saved, but the cloud copy has no room for your newest pictures. Delete a few clips to make some.",
   rateLimited: "The server is busy just now. Try again in a minute.",
   secretMissing: "This phone no longer has your recovery code. Enter it to carry on.",
   tooLarge: "Your journey has more records than one copy can hold.",

@@ -1,10 +1,12 @@
 import { CHUNK_SIZE } from "../../backup/chunks";
-import { enableBackup, findStoredCopy, syncCopy } from "../../backup/engine";
+import { enableBackup, findStoredCopy, submitRecoveryCode, syncCopy } from "../../backup/engine";
+import BackendError from "../../services/BackendError";
 import { deleteRow } from "../../storage/rows";
 import { backupDisabled, copyDetached, deletionConfirmed } from "../../store/backup/backupSlice";
 import { selectBackupStatus, selectBackupStatusLabel } from "../../store/backup/selectors";
 import { commitWrite } from "../../store/commitWrite";
 import { addPhoto, dumpJourney, generateBytes } from "../../test/backupHelpers";
+import { createMemorySecretStore } from "../../test/backupServices";
 import {
   enableAndSync,
   interruptAfter,
@@ -105,6 +107,30 @@ test("media deleted before any snapshot referenced it leaves the server", async 
   await deletePhoto("photo");
   await device.dispatch(syncCopy());
   expect(await listServerMedia()).toEqual([]);
+});
+
+test("a full quota still saves the days and frees deleted media", async () => {
+  await addPhoto(device, "old");
+  await enableAndSync(device);
+  await deletePhoto("old");
+  await addPhoto(device, "new");
+  await device.tickMissions();
+  backend.putChunk.mockRejectedValue(new BackendError("quotaExceeded", "Simulated quota"));
+
+  await expect(device.dispatch(syncCopy())).rejects.toMatchObject({ code: "quotaExceeded" });
+
+  expect(await listServerMedia()).toEqual([]);
+  expect((await writeFromOtherDevice()).getTrace()).toEqual(device.getTrace());
+});
+
+test("saving continues once a secret that left the keychain is entered again", async () => {
+  await device.dispatch(enableBackup());
+  const [recoveryCode] = await device.services.secretStore.listSecrets();
+  device.services.secretStore = createMemorySecretStore();
+  await expect(device.dispatch(syncCopy())).rejects.toMatchObject({ code: "secretMissing" });
+  await device.dispatch(submitRecoveryCode(recoveryCode));
+  await device.dispatch(syncCopy());
+  expect(device.select(selectBackupStatus)).toBe("saved");
 });
 
 test("a copy that has gone from the server is uploaded again, with its media", async () => {

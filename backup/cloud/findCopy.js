@@ -1,4 +1,4 @@
-import { conflictChanged } from "../../store/backup/backupSlice";
+import { conflictChanged, syncErrorChanged } from "../../store/backup/backupSlice";
 import { selectBackup } from "../../store/backup/selectors";
 import BackupError from "../BackupError";
 import { deriveKeys } from "./deriveKeys";
@@ -23,10 +23,14 @@ export function findStoredCopy() {
 export function submitRecoveryCode(text) {
   return async (dispatch, getState, services) => {
     const keys = deriveKeys(parseRecoveryCode(text));
-    const { keyId, mode } = selectBackup(getState());
+    const { errorCode, keyId, mode } = selectBackup(getState());
     if (mode !== "off" && keys.keyId === keyId) {
+      if (errorCode !== "secretMissing") {
+        throw new BackupError("codeInUse", `keyId ${keyId} is the current one`);
+      }
       await storeSecret(services.secretStore, keys.recoveryCode);
-      throw new BackupError("codeInUse", `keyId ${keyId} is the current one`);
+      dispatch(syncErrorChanged(null));
+      return;
     }
     const copy = await createEncryptedClient(services, keys).getCopy();
     if (copy === null) throw new BackupError("noCopy", `keyId ${keys.keyId} has no copy`);

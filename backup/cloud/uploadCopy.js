@@ -1,3 +1,4 @@
+import { listMediaPaths } from "../../storage/snapshotQueries";
 import { uploadFinished, uploadStarted } from "../../store/backup/backupSlice";
 import { selectBackup } from "../../store/backup/selectors";
 import { selectChangeCount } from "../../store/journey/selectors";
@@ -14,6 +15,19 @@ async function listMissingChunks(client, files) {
     const chunks = Array.from({ length }, (_, chunkIndex) => ({ file, chunkIndex }));
     return chunks.slice(storedCounts.get(client.getMediaId(file)) ?? 0);
   });
+}
+
+/** Returns `snapshot` without the media rows whose files are not complete on the server. */
+async function omitMissingMedia(client, snapshot) {
+  const missingChunks = await listMissingChunks(client, snapshot.files);
+  const missingPaths = new Set(missingChunks.map(({ file }) => file.path));
+  const isUploaded = (row) => !missingPaths.has(row.path) && !missingPaths.has(row.thumbnailPath);
+  const challenges = snapshot.challenges.map((challenge) => ({
+    ...challenge,
+    media: challenge.media.filter(isUploaded),
+  }));
+  const paths = new Set(listMediaPaths(challenges.flatMap(({ media }) => media)));
+  return { ...snapshot, challenges, files: snapshot.files.filter(({ path }) => paths.has(path)) };
 }
 
 /** Deletes media that an interrupted upload sent and that the user has since deleted. */
@@ -53,10 +67,19 @@ export function uploadCopy(client, baseRevision) {
     const mediaIds = [...new Set([...(previousUpload?.mediaIds ?? []), ...newIds])];
     dispatch(uploadStarted({ writeId, mediaIds }));
 
-    for (const { file, chunkIndex } of chunks) {
-      if (isCancelled()) return;
-      const bytes = await mediaFiles.readChunk(file.path, chunkIndex * CHUNK_SIZE, CHUNK_SIZE);
-      await client.putChunk(file, chunkIndex, bytes);
+    try {
+      for (const { file, chunkIndex } of chunks) {
+        if (isCancelled()) return;
+        const bytes = await mediaFiles.readChunk(file.path, chunkIndex * CHUNK_SIZE, CHUNK_SIZE);
+        await client.putChunk(file, chunkIndex, bytes);
+      }
+    } catch (error) {
+      // Only a new snapshot frees the quota that deleted media holds. It also saves the days.
+      if (error.code === "quotaExceeded") {
+        const partialSnapshot = await omitMissingMedia(client, snapshot);
+        await client.putSnapshot({ snapshot: partialSnapshot, baseRevision, writeId });
+      }
+      throw error;
     }
     if (isCancelled()) return;
 
