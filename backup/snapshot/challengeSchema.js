@@ -15,17 +15,16 @@ import {
 } from "../../rules/limits";
 import { isMediaPath } from "../../storage/mediaPaths";
 
-const isCalendarDate = (text) => isValid(parseISO(text));
-
 // The range covers any value of a device clock, and bounds the number of days in a trace.
 export const dateSchema = v.pipe(
   v.string(),
   v.isoDate(),
   v.minValue("1969-12-31"),
   v.maxValue("2199-12-31"),
-  v.check(isCalendarDate),
+  v.check((text) => isValid(parseISO(text))),
 );
-const instantSchema = v.pipe(v.string(), v.isoTimestamp(), v.check(isCalendarDate));
+// UTC only, because instants are sorted as text.
+const instantSchema = v.pipe(v.string(), v.isoTimestamp(), v.regex(/T.+Z$/));
 const identifierSchema = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
 const pathSchema = v.pipe(v.string(), v.check(isMediaPath));
 const quantitySchema = v.pipe(v.number(), v.finite(), v.minValue(0));
