@@ -1,13 +1,14 @@
 import { useEffect, useState } from "react";
 import { useDispatch } from "react-redux";
 import { toastShown } from "../../store/toast/toastSlice";
-import { navigateToToday } from "../navigation";
 import { useBackupTask } from "./useBackupTask";
 import { useDeviceSummary } from "./useDeviceSummary";
+import { useReturnToToday } from "./useReturnToToday";
 
 /** Picks an export file, holds it for the preview, and imports it. */
 export function useImportFile() {
   const dispatch = useDispatch();
+  const returnToToday = useReturnToToday();
   const deviceSummary = useDeviceSummary();
   const [archive, setArchive] = useState(null);
   const [selectedSide, setSelectedSide] = useState(null);
@@ -18,7 +19,7 @@ export function useImportFile() {
   const importTask = useBackupTask(async ({ engine, onProgress }) => {
     await dispatch(engine.importJourney({ archive, preferredSide, onProgress }));
     dispatch(toastShown("Your journey has been imported."));
-    navigateToToday();
+    returnToToday();
   });
   const pickTask = useBackupTask(async ({ engine }) => {
     setArchive(await dispatch(engine.pickImportFile()));

@@ -2,12 +2,13 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useDispatch } from "react-redux";
 import { getBackupErrorMessage } from "../../constants/backupMessages";
 import { toastShown } from "../../store/toast/toastSlice";
-import { navigateToToday } from "../navigation";
 import { useBackupTask } from "./useBackupTask";
+import { useReturnToToday } from "./useReturnToToday";
 import { STORED_COPY_QUERY_KEY } from "./useStoredCopy";
 
 export function useRestoreCopy(copy, preferredSide) {
   const dispatch = useDispatch();
+  const returnToToday = useReturnToToday();
   const queryClient = useQueryClient();
 
   return useBackupTask(async ({ engine, onProgress }) => {
@@ -21,6 +22,6 @@ export function useRestoreCopy(copy, preferredSide) {
       return;
     }
     dispatch(toastShown("Your journey is here, and your cloud copy is on."));
-    navigateToToday();
+    returnToToday();
   });
 }
