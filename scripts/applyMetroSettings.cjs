@@ -6,5 +6,8 @@ module.exports = function applyMetroSettings(config) {
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });
+  // The address is inlined into a cached transform, and Metro's cache key does not include it.
+  if (process.env.EXPO_PUBLIC_BACKEND_URL)
+    config.cacheVersion = process.env.EXPO_PUBLIC_BACKEND_URL;
   return config;
 };

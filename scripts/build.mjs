@@ -12,5 +12,5 @@ function exportDevWeb() {
 
 for (const target of process.argv.slice(2)) {
   if (target === "dev-web") exportDevWeb();
-  else runExpo(["export", "--platform", target, "--output-dir", `dist/${target}`]);
+  else runExpo(["export", "--platform", target, "--source-maps", "--output-dir", `dist/${target}`]);
 }

@@ -97,6 +97,19 @@ export default class AppDriver {
     return this.getButton(new RegExp(`^Day ${dayIndex},`)).press("Enter");
   }
 
+  /** Chooses the first city that matches `query`, and returns to Settings. */
+  async chooseCity(query) {
+    await this.openTab("Settings");
+    await this.pressButton(/^Real sky/);
+    await this.page.getByRole("radio", { name: /^A city/ }).click();
+    await this.page.getByRole("textbox", { name: "City or town" }).fill(query);
+    await this.getButton(new RegExp(`^${query}`, "i"))
+      .first()
+      .click();
+    await expect(this.getHeading("Your real sky")).toBeVisible();
+    await this.pressButton("Back");
+  }
+
   async tickAllMissions() {
     const checkboxes = this.page.getByRole("checkbox");
     await expect(checkboxes.first()).toBeVisible();
