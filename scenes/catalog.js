@@ -20,7 +20,10 @@ export function getSceneDescription(sceneId) {
   return METADATA[resolveSceneId(sceneId)].description;
 }
 
-/** Each landmark is { name, dayIndex, labelSide }, in trail order from Day 1 to Day 75. */
+/**
+ * Each landmark is { name, dayIndex, labelPoint }, in trail order from Day 1 to Day 75.
+ * `labelPoint` is the centre of its label on the map, in the coordinates of its step's layer.
+ */
 export function getLandmarks(sceneId) {
   return METADATA[resolveSceneId(sceneId)].landmarks;
 }

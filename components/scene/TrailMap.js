@@ -1,7 +1,6 @@
-import { LinearGradient } from "expo-linear-gradient";
 import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../src/design";
+import { radii, spacing } from "../../src/design";
 import { Typography } from "../ui";
 import { MapPainting } from "./deferred";
 import { getProgressLabel } from "./labels";
@@ -20,18 +19,20 @@ function TrailMap({ title, sceneId, trail, dayIndex, sky, isAnimated, onStepPres
   }
 
   return (
-    <View style={[styles.area, { backgroundColor: zenithColor }]}>
-      <SkyHeading
-        caption={`Day ${dayIndex} · ${getProgressLabel(sceneId, trail)}`}
-        sky={sky}
-        skyState={skyState}
-        isFocused={isAnimated}
-      >
-        <Typography variant="title" level={1} style={{ color: skyState.palette.textColor }}>
-          {title}
-        </Typography>
-      </SkyHeading>
-      <View style={styles.area} onLayout={measureViewport}>
+    <View style={styles.page}>
+      <View style={[styles.header, { backgroundColor: zenithColor }]}>
+        <SkyHeading
+          caption={`Day ${dayIndex} · ${getProgressLabel(sceneId, trail)}`}
+          sky={sky}
+          skyState={skyState}
+          isFocused={isAnimated}
+        >
+          <Typography variant="title" level={1} style={{ color: skyState.palette.textColor }}>
+            {title}
+          </Typography>
+        </SkyHeading>
+      </View>
+      <View style={styles.viewport} onLayout={measureViewport}>
         {viewport ? (
           <MapPainting
             sceneId={sceneId}
@@ -43,7 +44,6 @@ function TrailMap({ title, sceneId, trail, dayIndex, sky, isAnimated, onStepPres
             onStepPress={onStepPress}
           />
         ) : null}
-        <LinearGradient colors={[zenithColor, `${zenithColor}00`]} style={styles.fade} />
       </View>
     </View>
   );
@@ -52,13 +52,12 @@ function TrailMap({ title, sceneId, trail, dayIndex, sky, isAnimated, onStepPres
 export default memo(TrailMap);
 
 const styles = StyleSheet.create({
-  area: { flex: 1, overflow: "hidden" },
-  fade: {
-    height: spacing.xxxl,
-    left: 0,
-    pointerEvents: "none",
-    position: "absolute",
-    right: 0,
-    top: 0,
+  page: { flex: 1 },
+  header: {
+    borderBottomLeftRadius: radii.xl,
+    borderBottomRightRadius: radii.xl,
+    paddingBottom: spacing.md,
+    zIndex: 1,
   },
+  viewport: { flex: 1, marginTop: -radii.xl, overflow: "hidden" },
 });

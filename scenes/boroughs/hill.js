@@ -11,6 +11,7 @@ import {
 } from "../sprites/index.js";
 import { paintFlowers, paintFog, paintForest, paintGround, paintTrail } from "../terrain/index.js";
 import { createArcade } from "./sprites.js";
+import { createTerrace } from "./terrace.js";
 import { BELL_TOWER, OBSERVATORY } from "./towers.js";
 
 const VILLAS = [
@@ -22,9 +23,22 @@ const VILLAS = [
 
 // Houses in one row do not overlap, so each row can be merged. Rows run far to near.
 const VILLA_ROWS = [
-  "332,64,-0.6 180,84,0.62 362,100,-0.62 232,114,0.56 258,111,0.58 150,112,0.6 392,140,-0.66 300,154,0.62 326,150,-0.62 20,176,0.62 -60,192,0.7 450,176,-0.7",
-  "346,78,-0.58 196,112,0.66 282,109,0.46 168,122,0.62 366,134,-0.66 226,160,0.6 252,162,0.56 44,184,0.66 -20,190,0.66 420,166,-0.66",
+  "332,64,-0.6 180,84,0.62 362,100,-0.62 150,112,0.6 392,140,-0.66 300,154,0.62 326,150,-0.62 20,182,0.62 -60,192,0.7 450,176,-0.7",
+  "346,78,-0.58 168,122,0.62 366,134,-0.66 44,188,0.66 -20,190,0.66 420,166,-0.66",
 ];
+
+function createLane(seed) {
+  const wallColors = ["#fff0d4", "#f0a088", "#f8c470", "#90b8cc"];
+  return createTerrace({
+    seed,
+    houseCount: 6,
+    direction: 1,
+    wallColors,
+    roofColor: "#cc583c",
+    storeyCounts: [1, 2, 1],
+    shopInterval: 3,
+  });
+}
 
 export const hill = {
   height: 200,
@@ -33,13 +47,13 @@ export const hill = {
   stepCount: 25,
   stepRange: [0.02, 1],
   waypoints:
-    "250,183 190,173 140,159 156,139 230,131 310,121 330,102 290,88 226,80 210,63 244,51 296,43 298,27 262,21 252,8",
+    "250,183 190,173 140,159 156,139 230,131 310,121 330,102 290,88 226,80 210,63 244,51 296,43 296,28 256,24 248,16 260,11",
   paint(canvas) {
     const crest = parseCurve(
-      "-600,200 -300,186 -100,184 10,160 90,126 150,84 196,40 236,6 282,-2 322,12 356,60 410,120 500,170 860,196",
+      "-600,200 -300,186 -100,190 10,172 90,130 150,88 192,42 230,8 282,-2 322,12 356,60 410,120 500,170 860,196",
     );
     paintGround(canvas, { crest, colors: ["#b0d070", "#48906c"] });
-    paintTrail(canvas, { color: "#f8ead0" });
+    paintTrail(canvas);
     paintFlowers(canvas, { centers: "262,66 236,32 290,64", color: "#f8a0b4", size: 1.6 });
     canvas.addSpan(createArcade(5), { x: 256, y: 74, slope: 0.06 });
     canvas.addSprite(
@@ -47,8 +61,9 @@ export const hill = {
       "226,26,0.5 218,34,0.55 318,24,0.55 326,36,0.5 164,88,0.55 134,118,0.6 214,112,0.5 378,112,0.6 280,160,0.6 346,150,0.6 62,160,0.6",
     );
     for (const row of VILLA_ROWS) canvas.addSprites(VILLAS, parsePoints(row));
+    canvas.addSprites([createLane(2), createLane(7)], parsePoints("194,120,0.44 200,163,0.44"));
     canvas.addSprite(OBSERVATORY, "98,142,1");
-    canvas.addSprites(BLOSSOM_TREES, parsePoints("192,62,0.45 242,40,0.38 200,160,0.42"));
+    canvas.addSprites(BLOSSOM_TREES, parsePoints("192,62,0.45 232,42,0.38 288,113,0.4"));
     canvas.addSprite(BUSH, "306,10,0.7 318,76,0.8 300,108,0.7 176,158,0.8 312,160,0.9");
     paintForest(canvas, GREEN_TREES, {
       area: "-420,194 -100,188 70,172 130,178 210,196 210,208 -420,208",
@@ -61,8 +76,8 @@ export const hill = {
       scales: [0.4, 0.6],
     });
     canvas.addSprite(LAMP, "124,162,0.72 344,108,0.7 236,74,0.62");
-    canvas.addSprite(BALLOON, "372,-14,0.8");
-    canvas.addSprite(BIRD, "214,-50,0.8 230,-62,0.6 198,-64,0.6");
+    canvas.addSprite(BALLOON, "356,-14,0.8");
+    canvas.addSprite(BIRD, "366,22,0.7 380,12,0.55");
     paintFog(canvas);
     canvas.addSprite(BELL_TOWER, "284,8,0.95", { depth: 0.08 });
   },

@@ -72,7 +72,7 @@ export const river = {
     canvas.addSprite(BUSH, "-30,12,1 6,9,1.1 60,10,0.9 84,11,1.1 180,15,1");
     canvas.addSprite(SAILBOAT, "52,62,0.85");
     canvas.addSpan(BRIDGE, { x: 92, y: 104, slope: -0.308 });
-    paintTrail(canvas, { color: "#f6e6cc" });
+    paintTrail(canvas);
     canvas.addSprite(FISHING_BOAT, "326,112,-0.8");
     canvas.addSprites(GOLD_TREES, parsePoints("384,40,0.8 420,46,0.7 22,122,0.85 -24,116,0.75"));
     canvas.addSprite(LAMP, "54,112,0.9 354,44,0.85 30,12,0.75");
@@ -94,10 +94,11 @@ export const park = {
     });
     canvas.addShape(pond, { color: "#f0e4c0", material: "ground", strokeWidth: 3.4 });
     paintWater(canvas, pond, { top: 40, bottom: 100 });
-    paintTrail(canvas, { color: "#f8ecd0" });
+    paintTrail(canvas);
     paintFlowers(canvas, { centers: "60,82 166,60 200,100", color: "#f47c88", size: 1.9 });
     paintFlowers(canvas, { centers: "96,92 20,76 290,70", color: "#fffbea", size: 1.8 });
-    canvas.addSpan(createFence(5, "#3c5060"), { x: 204, y: 8 });
+    canvas.addSpan(createFence(3, "#3c5060"), { x: 228, y: 6 });
+    canvas.addSpan(createFence(3, "#3c5060"), { x: 284, y: 6 });
     canvas.addSprites(
       GREEN_TREES,
       parsePoints(

@@ -68,7 +68,7 @@ export const skyline = {
     });
     paintMist(canvas, { top: 90, bottom: 180, opacity: 0.8 });
 
-    const towers = createTowers(random, 31, [56, 136]);
+    const towers = createTowers(random, 27, [50, 124]);
     ["#f4c8a8", "#6490d0", "#a090cc"].forEach((color, colorIndex) => {
       canvas.addShape(
         drawEach(

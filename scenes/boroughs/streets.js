@@ -12,7 +12,6 @@ import {
   BLOSSOM_TREES,
   BUSH,
   createBunting,
-  createShade,
   GREEN_TREES,
   LAMP,
   NARROWBOAT,
@@ -36,7 +35,7 @@ const CANAL_HOUSE_SCALE = 1.15;
 const CANAL_TOP = 142;
 
 function paintPaving(canvas, crest) {
-  paintGround(canvas, { crest, colors: ["#e0c4a8", "#b09498"] });
+  paintGround(canvas, { crest, colors: ["#e8c8a4", "#c09c94"] });
   const cobbles = scatterPlacements(canvas, {
     area: "-80,14 470,14 470,136 -80,136",
     count: 300,
@@ -47,7 +46,7 @@ function paintPaving(canvas, crest) {
     drawEach(cobbles, ([x, y, size]) => drawLens(x, y, size, 0.8)),
     { color: "#6c5878", opacity: 0.18 },
   );
-  paintTrail(canvas, { color: "#fcefd6", halfWidth: 9.6 });
+  paintTrail(canvas);
 }
 
 function paintCanal(canvas) {
@@ -57,7 +56,6 @@ function paintCanal(canvas) {
   const blocks = drawRepeated(80, (index) =>
     drawRect(index * 7 - 84, index % 2 ? 133 : 137.4, 11, 3.2),
   );
-  const { path: wallShadow, ...shadowStyle } = createShade(drawRect(-90, CANAL_TOP, 570, 3));
 
   canvas.addShape(drawRect(-90, 130, 570, 14), { color: "#7c6478" });
   canvas.addShape(blocks, { color: "#a48890" });
@@ -74,7 +72,7 @@ function paintCanal(canvas) {
     ),
     { color: "#ffd37c", material: "lamplight", opacity: 0.6 },
   );
-  canvas.addShape(wallShadow, shadowStyle);
+  canvas.addShape(drawRect(-90, CANAL_TOP, 570, 3), { color: "#101c50", opacity: 0.25 });
   paintRipples(canvas, { top: 148, bottom: 190, count: 24 });
   canvas.addSprite(NARROWBOAT, "322,164,1");
   canvas.addSprite(SWAN, "250,172,1.2 236,176,0.8");

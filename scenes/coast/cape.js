@@ -20,7 +20,7 @@ import {
   WINDOW_GLOW,
 } from "../sprites/index.js";
 import { paintFlowers, paintFog, paintForest, paintRipples, paintTrail } from "../terrain/index.js";
-import { paintField, paintHeadland, paintSurf } from "./headland.js";
+import { paintField, paintHeadland, paintFoam } from "./headland.js";
 import { CHAPEL, LIGHTHOUSE } from "./sprites.js";
 
 export const HORIZON_Y = 76;
@@ -29,19 +29,18 @@ const CROFT = createCottage({ wallColor: "#fff6e4" });
 
 function paintSeaArch(canvas) {
   const drawRock = (text) => drawPolygon(roughenPoints(parsePoints(text), canvas.random, 0.08));
-  const arch = drawRock("334,44 362,50 378,66 384,98 390,130 368,131 366,98 358,82 348,84 340,104");
-  paintSurf(canvas, parsePoints("364,130 376,132 388,130"));
-  canvas.addShape(arch, { gradient: createGradient(44, 130, ["#fce4c0", "#e8a478"]) });
-  canvas.addShape(
-    drawRock("364,46 372,90 378,134 400,134 392,50") + drawRock("336,76 362,72 370,100 340,110"),
-    {
-      color: "#7c64a0",
-      material: "shadow",
-      opacity: 0.5,
-      clipPath: arch,
-    },
+  const arch = drawRock(
+    "326,50 352,56 368,70 373,98 380,126 361,127 359,100 353,86 344,87 336,106",
   );
-  canvas.addShape(drawLens(356, 50, 16, 2.6, 0.36), { color: "#8cbc6c", material: "ground" });
+  paintFoam(canvas, parsePoints("358,126 368,128 378,126"));
+  canvas.addShape(arch, { gradient: createGradient(44, 130, ["#fce4c0", "#e8a478"]) });
+  canvas.addShape(drawRock("356,52 364,92 369,130 392,130 384,56"), {
+    color: "#7c64a0",
+    material: "shadow",
+    opacity: 0.5,
+    clipPath: arch,
+  });
+  canvas.addShape(drawLens(347, 56, 16, 2.6, 0.36), { color: "#8cbc6c", material: "ground" });
 }
 
 export const cape = {
@@ -55,16 +54,16 @@ export const cape = {
   paint(canvas) {
     paintSeaArch(canvas);
     paintHeadland(canvas, {
-      crest: "-600,150 -380,110 -200,122 -70,100 20,82 90,46 160,20 240,2 300,-4 342,6",
-      lip: "342,6 326,30 284,46 244,66 226,104 240,150 256,184 240,340",
-      drops: "222,30 246,76 290,98 342,118",
+      crest: "-600,150 -380,110 -200,122 -70,100 20,82 90,46 160,20 240,2 300,-4 334,8",
+      lip: "334,8 326,26 298,40 262,52 232,84 218,122 226,160 250,190 240,340",
+      drops: "214,22 236,62 270,88 334,112",
       colors: ["#c8dc74", "#48986c"],
     });
     paintField(canvas, {
       corners: "-190,134 10,126 36,164 -190,168",
       colors: ["#ecd070", "#d0a850"],
     });
-    paintTrail(canvas, { color: "#fbecc6" });
+    paintTrail(canvas);
     paintFlowers(canvas, { centers: "206,58 196,128 110,88", color: "#ffd84e", size: 1.6 });
     paintFlowers(canvas, { centers: "290,26 150,134 80,168", color: "#e498c8", size: 1.5 });
     paintForest(canvas, GREEN_TREES, {
@@ -80,10 +79,12 @@ export const cape = {
     canvas.addSprite(ROCK, "214,76,0.45 212,140,0.5");
     canvas.addSprite(BUSH, "90,94,0.7 136,84,0.6 222,18,0.6");
     canvas.addSprite(LAMP, "44,134,0.75 208,96,0.7 214,30,0.65");
+    paintFoam(canvas, parsePoints("300,166 312,167 324,168"));
+    canvas.addSprite(ROCK, "306,166,1 320,168,0.6");
     canvas.addSprite(GULL, "366,20,0.9 382,34,0.7");
     paintFog(canvas);
-    canvas.addSprite(CROFT, "324,11,-0.55", { depth: 0.08 });
-    canvas.addSprite(LIGHTHOUSE, "304,10,1", { depth: 0.06 });
+    canvas.addSprite(CROFT, "319,14,-0.55", { depth: 0.08 });
+    canvas.addSprite(LIGHTHOUSE, "300,10,1", { depth: 0.06 });
   },
 };
 

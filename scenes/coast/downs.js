@@ -11,7 +11,7 @@ import {
   SHEEP,
 } from "../sprites/index.js";
 import { paintFlowers, paintFog, paintGrass, paintRipples, paintTrail } from "../terrain/index.js";
-import { paintField, paintHeadland, paintSurf } from "./headland.js";
+import { paintField, paintHeadland, paintFoam } from "./headland.js";
 import { WINDMILL } from "./sprites.js";
 
 export const downs = {
@@ -29,7 +29,7 @@ export const downs = {
       colors: ["#bcd86c", "#449864"],
     });
     paintField(canvas, { corners: "-84,4 150,8 128,38 -84,40", colors: ["#f6d468", "#dcac48"] });
-    paintTrail(canvas, { color: "#fbecc6" });
+    paintTrail(canvas);
     paintGrass(canvas, {
       area: "-80,50 290,30 140,100 -80,120",
       count: 60,
@@ -40,7 +40,7 @@ export const downs = {
     paintFlowers(canvas, { centers: "286,40 130,56", color: "#f8a0b8", size: 1.7 });
     canvas.addSprite(SHEEP, "96,68,0.95 132,58,-0.8 62,90,1 172,46,0.8");
     canvas.addSprites(GREEN_TREES, parsePoints("10,84,0.9 -34,96,1"));
-    paintSurf(canvas, parsePoints("336,104 350,106 366,106"));
+    paintFoam(canvas, parsePoints("336,104 350,106 366,106"));
     canvas.addSprite(ROCK, "346,105,1.3 366,107,0.8");
     canvas.addSprite(SEAL, "346,97,0.95");
     canvas.addSprite(LAMP, "288,36,0.9");
@@ -62,8 +62,8 @@ export const millCliffs = {
       drops: "200,26 236,44 284,52",
       colors: ["#dcdc74", "#54a068"],
     });
-    paintField(canvas, { corners: "66,6 196,8 176,26 76,30", colors: ["#c4ace4", "#8c6cc8"] });
-    paintTrail(canvas, { color: "#fbecc6" });
+    paintField(canvas, { corners: "-84,0 198,6 178,26 -84,34", colors: ["#c4ace4", "#8c6cc8"] });
+    paintTrail(canvas);
     paintFlowers(canvas, { centers: "60,88 20,76 170,72", color: "#f47c5c", size: 1.8 });
     canvas.addSprite(CYPRESS, "6,54,0.7 -6,60,0.55 -50,40,0.7");
     canvas.addSprite(WINDMILL, "44,62,1.1");

@@ -19,48 +19,65 @@ import { createGradient } from "../painting/gradients.js";
 import { BUSH } from "../sprites/index.js";
 import { paintGround } from "../terrain/index.js";
 
-/** Shallows and foam along `shore`. The land is painted over their inner half. */
-export function paintSurf(canvas, shore) {
+export function paintFoam(canvas, shore) {
   const { random } = canvas;
-  const line = drawLine(shore);
   const foam = drawEach(
     shore,
     ([x, y]) =>
-      drawLens(x + random(0, 5), y + random(0, 3), random(7, 14), random(1.6, 3)) +
+      drawEllipse(x + random(0, 4), y + random(0, 2), random(6, 10), random(2.6, 4)) +
       drawLens(x + random(6, 26), y + random(6, 15), random(3, 10), 0.6),
   );
+  canvas.addShape(foam, { color: "#ffffff", opacity: 0.9 });
+}
+
+/** Shallows and foam along `shore`. The land is painted over their inner half. */
+export function paintSurf(canvas, shore) {
+  const line = drawLine(shore);
   canvas.addShape(line, { color: "#4fd4cc", strokeWidth: 52, opacity: 0.2 });
   canvas.addShape(line, { color: "#a2f0dc", strokeWidth: 26, opacity: 0.34 });
-  canvas.addShape(foam, { color: "#ffffff", opacity: 0.9 });
+  paintFoam(canvas, shore);
+}
+
+/** Wedges that widen towards the foot of a cliff, at uneven intervals from `firstIndex`. */
+function drawButtresses(random, lip, foot, firstIndex) {
+  let path = "";
+  for (let index = firstIndex; index < lip.length - 3; index += Math.floor(random(4, 7))) {
+    const [top, base] = [lip[index], foot[index + 3]];
+    const shoulder = lerpPoint(lip[index + 2], foot[index + 2], random(0.25, 0.55));
+    const corners = [
+      top,
+      lerpPoint(top, lip[index + 1], random(0.4, 1)),
+      shoulder,
+      base,
+      foot[index],
+      top,
+    ];
+    path += drawPolygon(roughenPoints(corners, random, 0.1));
+  }
+  return path;
 }
 
 /** A rock face between the polylines `lip` and `foot`, which have the same number of points. */
 function paintCliff(canvas, lip, foot) {
   const { random, shadeDirection } = canvas;
-  const face = drawBand(lip, foot);
-  const { top, bottom } = getBounds([...lip, ...foot]);
+  const seawardEdge = roughenPoints([foot[0], lip[0]], random, 0.09, 3);
+  const face = drawBand([...seawardEdge, ...lip], foot);
+  const { top, bottom } = getBounds([...lip, ...foot].filter(([, y]) => y < canvas.height));
   const getContour = (fraction) =>
-    lip.map((point, index) => lerpPoint(point, foot[index], fraction + random(-0.025, 0.025)));
-  const gullies = drawRepeated(Math.floor((lip.length - 2) / 3), (gullyIndex) => {
-    const index = gullyIndex * 3 + (shadeDirection > 0 ? 0 : 1);
-    const corners = [
-      lip[index],
-      lerpPoint(lip[index], lip[index + 1], random(0.3, 1)),
-      lerpPoint(foot[index + 1], foot[index + 2], random()),
-      foot[index],
-      lip[index],
-    ];
-    return drawPolygon(roughenPoints(corners, random, 0.07));
+    lip.map((point, index) => lerpPoint(point, foot[index], fraction + random(-0.04, 0.04)));
+  const strata = drawRepeated(lip.length, (index) => {
+    const [x, y] = lerpPoint(lip[index], foot[index], random(0.2, 0.9));
+    return drawLens(x, y, random(6, 18), random(0.4, 0.9), -0.2);
   });
-  canvas.addShape(face, { gradient: createGradient(top, bottom, ["#fff0d0", "#e8a474"]) });
-  canvas.addShape(
-    drawEach([0.3, 0.48, 0.7], (fraction) =>
-      drawBand(getContour(fraction), getContour(fraction + 0.04)),
-    ),
-    { color: "#b8704e", opacity: 0.3 },
-  );
-  canvas.addShape(gullies, { color: "#7c64a0", material: "shadow", opacity: 0.55, clipPath: face });
-  canvas.addShape(drawBand(lip, getContour(0.1)) + drawBand(getContour(0.88), foot), {
+  canvas.addShape(face, { gradient: createGradient(top, bottom, ["#fff2d4", "#eca46c"]) });
+  canvas.addShape(strata, { color: "#b8704e", opacity: 0.34, clipPath: face });
+  canvas.addShape(drawButtresses(random, lip, foot, shadeDirection > 0 ? 0 : 2), {
+    color: "#7460a0",
+    material: "shadow",
+    opacity: 0.6,
+    clipPath: face,
+  });
+  canvas.addShape(drawBand(lip, getContour(0.08)) + drawBand(getContour(0.9), foot), {
     color: "#3c3870",
     opacity: 0.3,
   });
@@ -76,7 +93,7 @@ export function paintHeadland(canvas, { crest, lip, drops, colors }) {
   const lipPoints = roughenPoints(parseCurve(lip, 3), random, 0.18, 1);
   const dropPoints = parsePoints(drops);
   const foot = lipPoints.map(([x, y], index) => [
-    x + Math.max(0, 7 - index),
+    x + (Math.max(0, 10 - index) * getYAtX(dropPoints, x)) / 110,
     y + getYAtX(dropPoints, x) + random(-2, 2),
   ]);
   const inlandCorner = [crestPoints[0][0], lipPoints.at(-1)[1]];
@@ -99,7 +116,7 @@ export function paintField(canvas, { corners, colors: [soilColor, cropColor] }) 
         lerpPoint(farRight, nearRight, fraction),
         index / 16,
       );
-      return [x, y - 4 * Math.sin((index / 16) * Math.PI)];
+      return [x, y - 5 * Math.sin(index / 3.6)];
     });
   const hedge = getRow(1.06).map(([x, y]) => [x, y + 2, canvas.random(0.45, 0.8)]);
   canvas.addShape(drawBand(getRow(0), getRow(1)), { color: soilColor, material: "ground" });

@@ -74,7 +74,7 @@ export const harbour = {
       drops: "0,16 270,15",
       colors: ["#ccdc74", "#68a860"],
     });
-    paintTrail(canvas, { color: "#fbecc6" });
+    paintTrail(canvas);
     paintPier(canvas);
     paintGrass(canvas, {
       area: "-80,100 110,100 240,20 240,56 150,136 -80,140",
@@ -110,11 +110,11 @@ export const beach = {
     paintRipples(canvas, { left: 280, top: 0, bottom: 125, count: 30 });
     paintSurf(canvas, shore.slice(6));
     canvas.addShape(drawPolygon([...shore, [-90, 280], [-90, 4]]), {
-      color: "#fae4ac",
+      color: "#f6d898",
       material: "ground",
     });
     canvas.addShape(drawLine(shore.slice(4)), {
-      color: "#e4c494",
+      color: "#e0bc84",
       material: "ground",
       strokeWidth: 5,
     });
@@ -123,13 +123,13 @@ export const beach = {
       colors: ["#c4d878", "#9cc46c"],
       outline: drawPolygon([...crest, ...duneEdge]),
     });
-    paintTrail(canvas, { color: "#fff4d8" });
+    paintTrail(canvas);
     paintGrass(canvas, {
       area: "-40,80 110,40 160,20 170,50 150,116 -40,116",
       count: 80,
       color: "#88a458",
     });
-    canvas.addSprites(BEACH_HUTS, parsePoints("14,30,1 34,26,1 54,21,0.95 -6,34,1 -28,36,1"));
+    canvas.addSprites(BEACH_HUTS, parsePoints("-28,36,1 -6,34,1 14,30,1 34,26,1 54,21,0.95"));
     canvas.addSprites(PARASOLS, parsePoints("200,52,1 250,50,0.95 226,76,1.05"));
     canvas.addSprites(GREEN_TREES, parsePoints("14,84,0.8 -40,76,0.9"));
     canvas.addSprite(ROCK, "286,40,0.6 296,46,0.4");

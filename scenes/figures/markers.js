@@ -1,10 +1,10 @@
-import { drawEllipse, drawLens, drawPolygons } from "../geometry/index.js";
+import { drawEllipse, drawPolygons } from "../geometry/index.js";
 import { createInstance, mergeInstances } from "../painting/sprites.js";
 
 // Markers take no tint from the scene, and each has a dark outline, so they read on any ground.
 function createOutlined(path, color, outlineColor) {
   return [
-    { path, color: outlineColor, strokeWidth: 1.7 },
+    { path, color: outlineColor, strokeWidth: 1.4 },
     { path, color },
   ];
 }
@@ -18,11 +18,12 @@ const FLAME =
 
 const MARKER_PARTS = {
   done: [
-    { path: drawEllipse(0, -5, 13, 12), color: "#ffb050", material: "lamplight", opacity: 0.13 },
+    { path: drawEllipse(0, 0, 18, 11), color: "#ffb050", material: "lamplight", opacity: 0.14 },
+    { path: drawEllipse(0, 1, 12, 7), color: "#ffc468", material: "lamplight", opacity: 0.3 },
     { path: drawEllipse(0, -7, 7.5), color: "#ffc060", material: "lamplight", opacity: 0.24 },
     SHADOW,
-    ...createOutlined(BASE_STONE, "#7c7cac", "#3c3860"),
-    ...createOutlined(TOP_STONE, "#d4c4d4", "#3c3860"),
+    ...createOutlined(BASE_STONE, "#948aa8", "#4c4260"),
+    ...createOutlined(TOP_STONE, "#ecd4c0", "#4c4260"),
     { path: FLAME, color: "#b85c1c", strokeWidth: 1 },
     { path: FLAME, color: "#ffb834" },
     { path: drawEllipse(0, -7.4, 1.3, 1.7), color: "#fff8d8" },
@@ -63,7 +64,7 @@ const MARKER_PARTS = {
   ],
   future: [
     { path: drawEllipse(0, 0.5, 4.3, 3.2), color: "#64506a" },
-    { path: drawEllipse(0, -0.1, 3.5, 2.2) + drawLens(0, 0, 3.6, 1), color: "#fffaf0" },
+    { path: drawEllipse(0, -0.1, 3.5, 2.2), color: "#fffaf0" },
   ],
 };
 

@@ -9,10 +9,12 @@ import {
   WORLD_WIDTH,
 } from "./frame.js";
 
-// Pixels on Today: under the walker's feet, over the beacon, and of open sky under the heading.
-const WALKER_MARGIN = 42;
+// Pixels on Today: under the walker's feet, over the beacon, and from the heading down to the
+// horizon and to the beacon on Day 75.
+const WALKER_MARGINS = [36, 54];
 const BEACON_MARGIN = 52;
 const SKY_MARGIN = 44;
+const ARRIVAL_MARGIN = 76;
 const MIN_SKY_SHARE = 0.42;
 const TODAY_FIGURE_SCALE = 1.25;
 
@@ -34,10 +36,13 @@ export function getTodayFrame(scene, { dayIndex, width, height, topInset, textBo
   const climb = isOnLastLayer ? inverseLerp(scene.layers[nearIndex].height * 0.7, 0, walkerY) : 0;
   const zoom = (width / WORLD_WIDTH) * lerp(1, 1.25, climb);
   const viewWidth = width / zoom;
-  const feetY = (height - WALKER_MARGIN) * lerp(1, 0.68, climb ** 2);
+  const arrivalY = textBox.bottom + ARRIVAL_MARGIN + scene.beacon.height * zoom;
 
   function createView(fraction) {
-    const nearForeshortening = lerp(0.5, isOnLastLayer ? 0.9 : 0.72, Math.min(1, fraction * 3));
+    const nearFraction = Math.min(1, fraction * (isOnLastLayer ? 1 : 3));
+    const nearForeshortening = lerp(0.5, isOnLastLayer ? 0.9 : 0.72, nearFraction);
+    const lowestY = height - lerp(...WALKER_MARGINS, nearFraction);
+    const feetY = lerp(lowestY, Math.min(lowestY, arrivalY), climb ** 2);
     const stack = stackLayers(scene, {
       nearIndex,
       nearForeshortening,

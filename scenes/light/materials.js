@@ -40,8 +40,8 @@ const MATERIALS = {
       applyLight(mixColors(color, "#f4f8ff", 0.92 * palette.snowCover), palette, depth),
   },
   trail: {
-    getColor: (color, palette, depth) =>
-      applyLight(mixColors(color, "#a4acd4", 0.9 * palette.snowCover), palette, depth / 2),
+    getColor: (color, palette) =>
+      applyLight(mixColors(color, "#a4acd4", 0.9 * palette.snowCover), palette),
   },
   shadow: { getOpacity: (palette) => 1 - palette.overcast / 2 },
   flower: { getOpacity: (palette) => 1 - palette.snowCover },

@@ -4,6 +4,7 @@ import { LIGHT_KEYFRAMES } from "./keyframes.js";
 import { chooseTextColor, ensureContrast } from "./textContrast.js";
 
 const OVERCAST_RAMP = ["#0a2438", "#1f5666", "#74a0a0", "#e4eef6"];
+const OVERCAST_NIGHT_COLOR = "#28345c";
 const OVERCAST_TINT = 0.36;
 
 // Text is placed only over the first two sky colours.
@@ -40,7 +41,8 @@ export function createPalette({ elevation, lampsOn, conditions }) {
   const landDullness = overcast * daylight * (1 - snowCover);
 
   function applyWeather(color) {
-    const greyColor = multiplyColors(desaturateColor(color, 0.72), getOvercastFilter(conditions));
+    const dayColor = multiplyColors(desaturateColor(color, 0.72), getOvercastFilter(conditions));
+    const greyColor = mixColors(mixColors(color, OVERCAST_NIGHT_COLOR, 0.55), dayColor, daylight);
     const paleColor = conditions.hasFog ? "#f2ece8" : "#dce4ff";
     return mixColors(mixColors(color, greyColor, overcast), paleColor, paleness);
   }
@@ -59,7 +61,7 @@ export function createPalette({ elevation, lampsOn, conditions }) {
     haze: applyWeather(light.haze),
     hazeDensity: 1 + 0.3 * overcast + (conditions.hasFog ? 1.2 : 0),
     cloud: applyWeather(light.cloud),
-    starOpacity: inverseLerp(-3, -12, elevation) * (1 - overcast),
+    starOpacity: inverseLerp(-2, -11, elevation) * (1 - overcast),
     conditions,
     lampsOn,
     overcast,

@@ -58,7 +58,7 @@ function createSkyState({ sun, moon, lampsOn }, weather, latitude = 0) {
  */
 export function getLiveSkyState({ at, location, weather }) {
   const date = new Date(at);
-  const bodies = location ? skyAt({ at: date, ...location }) : getNeutralSky(date);
+  const bodies = location ? skyAt({ ...location, at: date }) : getNeutralSky(date);
   return createSkyState(bodies, weather, location?.lat);
 }
 

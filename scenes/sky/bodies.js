@@ -7,15 +7,15 @@ const MOON_CRATERS = parsePoints("-5,-5,3.8 4,-7,2.2 6,3,3.2 -3,7,2 -1,-1,2.2");
 const HIGHEST_ELEVATION = 65;
 
 /** The pixel position of the sun or moon. Low elevations are stretched to clear the terrain. */
-export function getBodyPoint({ elevation, position }, { width, horizonY, zenithY, unit }) {
+function projectBody({ elevation, position }, { width, horizonY, zenithY, unit }) {
   const height =
     Math.sign(elevation) * inverseLerp(0, HIGHEST_ELEVATION, Math.abs(elevation)) ** 0.6;
-  return [width * (0.5 + 0.42 * position), lerp(horizonY - 10 * unit, zenithY + 26 * unit, height)];
+  return [width * (0.5 + 0.42 * position), lerp(horizonY - 14 * unit, zenithY + 26 * unit, height)];
 }
 
-/** As `getBodyPoint`, but moved out of `view.textBox` by the shorter way. */
-function getPointClearOfText(body, view) {
-  const [x, y] = getBodyPoint(body, view);
+/** As `projectBody`, but moved out of `view.textBox` by the shorter way. */
+export function getBodyPoint(body, view) {
+  const [x, y] = projectBody(body, view);
   if (!view.textBox) return [x, y];
   const margin = 25 * view.unit;
   const [clearX, clearY] = [view.textBox.right + margin, view.textBox.bottom + margin];
@@ -25,11 +25,11 @@ function getPointClearOfText(body, view) {
 
 export function paintSun({ sun, palette }, view) {
   if (sun.elevation < -8) return [];
-  const [x, y] = getPointClearOfText(sun, view);
+  const [x, y] = getBodyPoint(sun, view);
   const height = inverseLerp(0, 25, sun.elevation);
   const radius = lerp(21, 16, height) * view.unit;
   const color = mixColors("#ffdc98", "#fffbe6", height);
-  const opacity = palette.conditions.hasFog ? 0.55 : lerp(1, 0.1, palette.overcast);
+  const opacity = palette.conditions.hasFog ? 0.55 : 1 - palette.overcast ** 2;
   const glow = {
     path: drawEllipse(x, y, 150 * view.unit),
     paint: createRadialFade(color, [0.8, 0.3, 0.12, 0.04, 0]),
@@ -53,9 +53,9 @@ function drawMoonPhase(fraction) {
 
 export function paintMoon({ sun, moon, palette }, view) {
   if (moon.elevation < 0) return [];
-  const [x, y] = getPointClearOfText(moon, view);
+  const [x, y] = getBodyPoint(moon, view);
   const darkness = inverseLerp(2, -8, sun.elevation);
-  const visibility = lerp(1, 0.2, palette.overcast);
+  const visibility = 1 - palette.overcast ** 2;
   const litPath = drawMoonPhase(moon.fraction);
   const craters = drawEach(MOON_CRATERS, (crater) => drawEllipse(...crater));
   const transform = `translate(${x} ${y}) scale(${view.unit}) rotate(${moon.limbAngle - 90})`;

@@ -1,10 +1,20 @@
-import { drawLens, transformPath } from "../geometry/index.js";
+import {
+  createList,
+  createRandom,
+  drawLens,
+  drawRepeated,
+  transformPath,
+} from "../geometry/index.js";
 import { mixColors } from "../light/color.js";
 import { ensureContrast } from "../light/textContrast.js";
 import { createGradient } from "../painting/gradients.js";
+import { getBodyPoint } from "./bodies.js";
 
 /** How far clouds drift to either side, in pixels. */
 export const CLOUD_DRIFT = 14;
+
+// Up to this cover, a cloud that would hide the sun, the moon or text is left out.
+const FAIR_COVER = 0.4;
 
 const CLOUD_HALF_WIDTH = 92;
 const CLOUD_HEIGHT = 48;
@@ -48,14 +58,41 @@ function getCloudColors(palette, slotIndex) {
   ];
 }
 
-export function paintClouds({ palette, shadeDirection }, { width, horizonY, unit, textBox }) {
-  const { cover } = palette.conditions;
+function paintFogBanks({ cloud }, { width, horizonY, unit, textBox }) {
+  const random = createRandom(13);
+  const top = (textBox?.bottom ?? 0) + 12;
+  return createList(3, () => ({
+    path: drawRepeated(4, () =>
+      drawLens(
+        random(0, width),
+        random(top, horizonY),
+        random(100, 200) * unit,
+        random(4, 10) * unit,
+      ),
+    ),
+    paint: cloud,
+    opacity: 0.3,
+  }));
+}
+
+export function paintClouds({ sun, moon, palette, shadeDirection }, view) {
+  const { width, horizonY, unit, textBox } = view;
+  const { cover, hasFog } = palette.conditions;
+  if (hasFog) return paintFogBanks(palette, view);
+  const bodyPoints = [sun, moon]
+    .filter(({ elevation }) => elevation > -1)
+    .map((body) => getBodyPoint(body, view));
   const cloudCount = cover === 0 ? 0 : Math.round(1 + cover * (CLOUD_SLOTS.length - 1));
   return CLOUD_SLOTS.slice(0, cloudCount).flatMap((slot, index) => {
     const [x, y, scale] = [slot.x * width, slot.y * horizonY, slot.scale * unit];
     const top = y - CLOUD_HEIGHT * scale;
-    const left = x - CLOUD_HALF_WIDTH * scale - CLOUD_DRIFT;
-    const isUnderText = textBox && left < textBox.right && top < textBox.bottom;
+    const halfWidth = CLOUD_HALF_WIDTH * scale + CLOUD_DRIFT;
+    const isUnderText = textBox && x - halfWidth < textBox.right && top < textBox.bottom;
+    const isOverBody = bodyPoints.some(
+      ([bodyX, bodyY]) =>
+        Math.abs(bodyX - x) < halfWidth * 0.6 && bodyY > top && bodyY < y + 16 * unit,
+    );
+    if (cover <= FAIR_COVER && (isUnderText || isOverBody)) return [];
     const [lightColor, shadeColor, baseColor] = getCloudColors(palette, index).map((color) =>
       isUnderText ? ensureContrast(color, palette.textColor) : color,
     );

@@ -1,5 +1,14 @@
-import { clamp, createRandom, drawLens, drawRect, drawRepeated, lerp } from "../geometry/index.js";
+import {
+  clamp,
+  createList,
+  createRandom,
+  drawLens,
+  drawRect,
+  drawRepeated,
+  lerp,
+} from "../geometry/index.js";
 import { WORLD_WIDTH } from "../layout/frame.js";
+import { sampleRamp } from "../light/color.js";
 import { createGradient } from "../painting/gradients.js";
 import { getBodyPoint, paintMoon, paintSun } from "./bodies.js";
 import { paintStars } from "./stars.js";
@@ -23,7 +32,13 @@ function setOffsets(gradient, offsets) {
 function paintAtmosphere(palette, { width, height, horizonY, unit, textBox }) {
   const random = createRandom(3);
   const textOffset = clamp((textBox?.bottom ?? 0) / horizonY, 0.4, 0.9);
-  const offsets = [0, textOffset, lerp(textOffset, 1, 0.55), 1];
+  // The horizon's colours ease in below the text, so that no band shows where they begin.
+  const fractions = createList(7, (index) => index / 6);
+  const offsets = [0, ...fractions.map((fraction) => lerp(textOffset, 1, fraction))];
+  const colors = [
+    palette.sky[0],
+    ...fractions.map((fraction) => sampleRamp(palette.sky.slice(1), fraction ** 1.3)),
+  ];
   const streaks = drawRepeated(14, () =>
     drawLens(
       random(0, width),
@@ -36,7 +51,7 @@ function paintAtmosphere(palette, { width, height, horizonY, unit, textBox }) {
   return [
     {
       path: drawRect(0, 0, width, height),
-      paint: setOffsets(createGradient(0, horizonY, palette.sky), offsets),
+      paint: setOffsets(createGradient(0, horizonY, colors), offsets),
     },
     { path: streaks, paint: palette.sky[3], opacity: 0.08 },
   ];

@@ -8,15 +8,15 @@ export function paintStars({ starOpacity }, { width, horizonY, textBox }) {
     createList(Math.round((density * width * horizonY) / 1e5), () => [
       random(0, width),
       random(0, horizonY * 0.85),
-    ]).filter(isClearOfText);
+    ]);
   const milkyWay = createList(260, () => {
     const position = random();
     return [
       position * width + random(-20, 20),
       horizonY * (0.8 - position * 0.75) + random(-18, 18) + random(-18, 18),
     ];
-  }).filter(isClearOfText);
-  const sparkles = drawEach(scatterStars(8), ([x, y]) => {
+  });
+  const sparkles = drawEach(scatterStars(8).filter(isClearOfText), ([x, y]) => {
     const radius = random(2.6, 4.4);
     return drawLens(x, y, radius, 0.5) + drawLens(x, y, radius, 0.5, Math.PI / 2);
   });
@@ -27,7 +27,12 @@ export function paintStars({ starOpacity }, { width, horizonY, textBox }) {
       strokeWidth: 0.8,
       opacity: starOpacity * 0.65,
     },
-    { path: drawDots(scatterStars(34)), paint: "#fff8e4", strokeWidth: 1.6, opacity: starOpacity },
+    {
+      path: drawDots(scatterStars(34).filter(isClearOfText)),
+      paint: "#fff8e4",
+      strokeWidth: 1.6,
+      opacity: starOpacity,
+    },
     { path: sparkles, paint: "#fff8e4", opacity: starOpacity },
   ];
 }

@@ -89,7 +89,7 @@ export const TALL_PINE = createConifer(7, 11, ["#0f343f", "#226058"]);
 export const DISTANT_PINE = [
   {
     path: drawPolygons("0,-40 6,-20 3,-20 10,4 -10,4 -3,-20 -6,-20"),
-    color: "#2c6874",
+    color: "#285884",
     material: "foliage",
   },
 ];

@@ -2,16 +2,20 @@ import {
   createList,
   drawArea,
   drawEach,
+  drawEllipse,
   drawLens,
+  drawPolygon,
   drawRepeated,
   getYAtX,
   parseCurve,
   parsePoints,
+  roughenPoints,
 } from "../geometry/index.js";
-import { BIRD, createBunting, DISTANT_PINE, GOAT, LAMP, ROCK } from "../sprites/index.js";
+import { BIRD, createBunting, DISTANT_PINE, GOAT, LAMP, PINES } from "../sprites/index.js";
 import {
   createDistantPeak,
   paintFog,
+  paintForest,
   paintMist,
   paintMountains,
   paintTrail,
@@ -20,10 +24,22 @@ import {
 import { CAIRN } from "./sprites.js";
 
 const MAIN_PEAK = {
-  left: "272,-1 248,0 232,26 212,48 198,80 172,96 140,140 112,152 70,214 -10,290",
-  spine: "272,-1 280,34 262,66 282,104 254,146 276,196 246,240 262,290",
-  right: "272,-1 296,1 308,34 330,62 338,92 366,128 384,176 430,226 480,290",
+  left: "272,-2 244,1 230,28 212,48 198,80 172,96 140,140 112,152 70,214 -10,290",
+  spine: "272,-2 280,34 262,66 282,104 254,146 276,196 246,240 262,290",
+  right: "272,-2 300,2 311,34 330,62 338,92 366,128 384,176 430,226 480,290",
 };
+const CRAGS = [
+  {
+    left: "92,166 70,192 52,200 0,290",
+    spine: "92,166 96,196 84,224 94,290",
+    right: "92,166 108,182 116,214 122,290",
+  },
+  {
+    left: "352,178 340,180 326,208 306,224 280,290",
+    spine: "352,178 350,208 362,232 348,290",
+    right: "352,178 362,181 378,216 430,290",
+  },
+];
 const SIDE_PEAKS = [
   {
     left: "62,112 30,150 4,166 -40,220 -120,290",
@@ -44,27 +60,24 @@ const SIDE_PEAKS = [
 
 function paintWaterfall(canvas) {
   const { random } = canvas;
+  const gorge = roughenPoints(
+    parsePoints("158,128 144,164 146,200 152,270 104,270 116,200 132,164 158,128"),
+    random,
+  );
   const spray = drawRepeated(9, () =>
-    drawLens(random(112, 138), random(244, 254), random(6, 12), 2.6),
+    drawEllipse(random(112, 142), random(246, 256), random(5, 9), random(3, 5)),
   );
-  canvas.addShape("M128 166L146 162L143 196L146 250L106 252L116 204Z", {
-    color: "#545890",
-    opacity: 0.55,
-  });
+  canvas.addShape(drawPolygon(gorge), { color: "#545890", opacity: 0.7 });
   canvas.addShape(
-    "M133 166L140 165Q136 184 137 200Q133 222 135 250L116 250Q119 218 125 201Q127 180 133 166Z",
-    { color: "#b4e8f4", depth: 0.05 },
+    "M152 140Q140 156 140 168Q137 184 138 200Q135 222 138 252L118 252Q121 218 127 201Q129 180 134 166Q139 152 152 140Z",
+    { color: "#a8a8a8", material: "water" },
   );
-  canvas.addShape("M135 169Q131 184 130 198M127 205Q122 224 121 246M132 206Q129 226 130 240", {
+  canvas.addShape("M136 169Q133 184 132 198M129 205Q124 224 123 246M134 206Q131 226 133 240", {
     color: "#ffffff",
     depth: 0,
     strokeWidth: 1.6,
   });
-  canvas.addShape(spray + drawLens(131, 201, 9, 1.6), {
-    color: "#ffffff",
-    depth: 0,
-    opacity: 0.75,
-  });
+  canvas.addShape(spray + drawLens(132, 201, 8, 1.6), { color: "#ffffff", depth: 0, opacity: 0.8 });
 }
 
 function paintFoothills(canvas) {
@@ -81,7 +94,7 @@ function paintFoothills(canvas) {
   );
   canvas.addShape(
     drawEach(ridges, (ridge) => drawArea(ridge, height + UNDERLAP)),
-    { color: "#2c6874", material: "foliage", depth: 0.36 },
+    { color: "#285884", material: "foliage", depth: 0.36 },
   );
   canvas.addSprites([DISTANT_PINE], trees, { depth: 0.36 });
 }
@@ -96,7 +109,7 @@ export const peak = {
     "260,253 200,239 164,219 188,199 262,185 312,165 294,144 234,129 214,109 244,92 290,77 290,58 256,45 246,27 254,7",
   paint(canvas) {
     const { random } = canvas;
-    const sidePeaks = paintMountains(canvas, {
+    paintMountains(canvas, {
       peaks: SIDE_PEAKS,
       snowlineY: 146,
       colors: ["#bc9ca4", "#c8aca4"],
@@ -119,16 +132,27 @@ export const peak = {
     );
     canvas.addShape(scree, { color: "#5c5a80", opacity: 0.4, clipPath: mainPeak });
     paintWaterfall(canvas);
-    paintMist(canvas, { top: 190, bottom: 290, opacity: 0.8, clipPath: sidePeaks + mainPeak });
-    paintTrail(canvas, { color: "#f2dab4", halfWidth: 8 });
+    paintMountains(canvas, {
+      peaks: CRAGS,
+      snowlineY: 0,
+      colors: ["#dcb09c", "#d8b49c"],
+      depth: 0.1,
+      facetCount: 3,
+    });
+    paintMist(canvas, { top: 196, bottom: 296, opacity: 0.8 });
+    paintTrail(canvas);
     paintFoothills(canvas);
-    canvas.addSprite(ROCK, "340,160,1.3");
-    canvas.addSprite(GOAT, "339,151,-0.95 352,196,0.8");
+    paintForest(canvas, PINES, {
+      area: "196,212 300,196 330,250 300,262 250,232",
+      count: 26,
+      scales: [0.26, 0.42],
+    });
+    canvas.addSprite(GOAT, "350,179,-1.05");
     canvas.addSpan(createBunting(38, 15), { x: 222, y: 78, slope: -0.3 });
     canvas.addSprite(LAMP, "176,194,0.75 300,138,0.7 200,112,0.7");
-    canvas.addSprite(BIRD, "120,62,0.9 140,50,0.7 100,46,0.6");
+    canvas.addSprite(BIRD, "350,46,0.9 368,34,0.7 338,28,0.6");
     paintFog(canvas);
-    canvas.addSprite(CAIRN, "280,4,1", { depth: 0.04 });
+    canvas.addSprite(CAIRN, "281,5,0.95", { depth: 0.04 });
   },
 };
 

@@ -37,7 +37,7 @@ const HUT = createCottage({ wallColor: "#b4583c", roofColor: "#484462" });
 function paintLake(canvas) {
   const { random } = canvas;
   const shore = parseCurve(
-    "490,24 400,25 320,26 230,29 164,38 112,50 88,64 112,80 156,94 176,120 180,260",
+    "490,24 400,25 320,26 230,29 164,38 112,50 88,64 112,80 152,94 178,116 214,140 260,260",
   );
   const lake = drawPolygon([...shore, [490, 260]]);
   const peakReflection = roughenPoints(
@@ -97,7 +97,7 @@ export const tarn = {
     );
     canvas.addSprite(JETTY, "128,88,1");
     canvas.addSprite(CANOE, "232,88,0.95");
-    canvas.addSprite(ROCK, "178,116,0.7 190,120,0.4 150,42,0.45");
+    canvas.addSprite(ROCK, "172,116,0.7 184,124,0.4 150,42,0.45");
     canvas.addSprite(LAMP, "20,72,0.9");
     paintFog(canvas);
   },
@@ -114,7 +114,7 @@ export const pasture = {
       crest: parseCurve("-90,-8 0,-14 60,-4 130,12 200,8 262,0 298,0 345,-6 400,2 480,-6"),
       colors: ["#ead07c", "#84ac64"],
     });
-    paintTrail(canvas, { color: "#fcf0d0" });
+    paintTrail(canvas);
     paintFlowers(canvas, { centers: "220,76 320,66 180,70 60,60", color: "#c080c4", size: 1.7 });
     canvas.addSprites(
       [ROCK],

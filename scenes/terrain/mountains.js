@@ -76,7 +76,7 @@ export function paintMountains(
   canvas.addShape(body, createRockStyle(colors));
   canvas.addShape(snow, { color: "#fffdf8", depth: depth / 2, clipPath: body });
   canvas.addShape(shade, createRockStyle(["#505896", "#6c70a4"]));
-  canvas.addShape(snow, { color: "#a8baec", depth: depth * 0.7, clipPath: shade });
+  canvas.addShape(snow, { color: "#94a6ec", depth: depth * 0.7, clipPath: shade });
   canvas.addShape(
     drawAllFacets("litEdge", 0.3) +
       drawAllFacets("spine", -0.7) +

@@ -1,55 +1,41 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { getLandmarks } from "../../../scenes/catalog";
-import { darkColors, radii, spacing } from "../../../src/design";
+import { projectPoint } from "../../../scenes/layout/frame";
+import { fontFamilies, radii, spacing } from "../../../src/design";
 import { Typography } from "../../ui";
 
-const STEP_CLEARANCE = spacing.lg;
-const MIN_CENTER_MARGIN = 56;
+const DAY_COLORS = { backgroundColor: "#fff8e8e0", color: "#2c2840" };
+const NIGHT_COLORS = { backgroundColor: "#141838c8", color: "#fff0d0" };
 
-function getAnchorStyle({ x, y }, labelSide, width) {
-  const top = y - spacing.sm;
-  if (labelSide === "left")
-    return { alignItems: "flex-end", left: 0, top, width: x - STEP_CLEARANCE };
-  if (labelSide === "right")
-    return { alignItems: "flex-start", left: x + STEP_CLEARANCE, right: 0, top };
-  const centerX = Math.min(Math.max(x, MIN_CENTER_MARGIN), width - MIN_CENTER_MARGIN);
-  const halfWidth = Math.min(centerX, width - centerX);
-  return {
-    alignItems: "center",
-    left: centerX - halfWidth,
-    top: y + spacing.md,
-    width: 2 * halfWidth,
-  };
+/** Two spacers shrink by equal amounts, which centres a label of any width inside the frame. */
+function Spacer({ width }) {
+  return <View style={{ flexBasis: width, flexShrink: 1000 / width }} />;
 }
 
-/** Screen readers skip these labels, since each step's button already names its landmark. */
-function LandmarkLabels({ frame }) {
-  return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      {getLandmarks(frame.scene.id).map(({ name, dayIndex, labelSide }) => (
-        <View
-          key={dayIndex}
-          style={[styles.anchor, getAnchorStyle(frame.steps[dayIndex - 1], labelSide, frame.width)]}
-        >
-          <Typography variant="small" style={styles.label}>
-            {name}
-          </Typography>
-        </View>
-      ))}
-    </View>
-  );
+function LandmarkLabels({ frame, lampsOn }) {
+  return getLandmarks(frame.scene.id).map(({ name, dayIndex, labelPoint }) => {
+    const [x, y] = projectPoint(frame.placements[frame.steps[dayIndex - 1].layerIndex], labelPoint);
+    return (
+      <View key={dayIndex} style={[styles.row, { top: y - spacing.sm }]}>
+        <Spacer width={x} />
+        <Typography variant="small" style={[styles.label, lampsOn ? NIGHT_COLORS : DAY_COLORS]}>
+          {name}
+        </Typography>
+        <Spacer width={frame.width - x} />
+      </View>
+    );
+  });
 }
 
 export default memo(LandmarkLabels);
 
 const styles = StyleSheet.create({
-  anchor: { position: "absolute" },
+  row: { flexDirection: "row", left: 0, position: "absolute", right: 0 },
   label: {
-    backgroundColor: darkColors.scrim,
     borderRadius: radii.sm,
-    color: darkColors.text,
+    fontFamily: fontFamilies.italic,
     overflow: "hidden",
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.md / 2,
   },
 });

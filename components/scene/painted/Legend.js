@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { DAY_STATE_LABELS } from "../../../constants/dayStates";
 import { useThemedStyles } from "../../../context/AppearanceContext";
 import { MARKERS } from "../../../scenes/figures/markers";
-import { layout, spacing } from "../../../src/design";
+import { layout, radii, spacing } from "../../../src/design";
 import { Typography } from "../../ui";
 import MarkerPainting from "./MarkerPainting";
 
@@ -33,12 +33,16 @@ export default function Legend({ trail }) {
 function buildStyles(colors) {
   return StyleSheet.create({
     legend: {
-      backgroundColor: colors.card,
+      backgroundColor: colors.page,
+      borderTopLeftRadius: radii.xl,
+      borderTopRightRadius: radii.xl,
       columnGap: spacing.md,
       flexDirection: "row",
       flexWrap: "wrap",
       justifyContent: "center",
-      padding: spacing.sm,
+      marginTop: -radii.xl,
+      paddingHorizontal: spacing.sm,
+      paddingTop: spacing.sm,
     },
     entry: { alignItems: "center", flexDirection: "row", gap: spacing.xs },
     marker: { height: layout.iconSize, width: layout.iconSize },

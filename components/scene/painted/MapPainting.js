@@ -2,6 +2,7 @@ import { useDeferredValue, useMemo, useRef } from "react";
 import { ScrollView } from "react-native";
 import { getMapFrame } from "../../../scenes/layout/cameras";
 import { getScene } from "../../../scenes/registry";
+import { radii } from "../../../src/design";
 import FadingPainting from "./FadingPainting";
 import LandmarkLabels from "./LandmarkLabels";
 import Legend from "./Legend";
@@ -40,15 +41,21 @@ export default function MapPainting({
       <ScrollView
         ref={scrollRef}
         bounces={false}
+        style={{ backgroundColor: skyState.palette.sky[0] }}
         showsVerticalScrollIndicator={false}
         onContentSizeChange={scrollToWalker}
       >
-        <FadingPainting frame={frame} skyState={skyState} trail={trail} isMoving={isMoving} />
+        <FadingPainting
+          frame={frame}
+          skyState={skyState}
+          trail={trail}
+          zenithY={radii.xl}
+          isMoving={isMoving}
+        >
+          <LandmarkLabels frame={frame} lampsOn={skyState.palette.lampsOn} />
+        </FadingPainting>
         {buttonTrail ? (
-          <>
-            <LandmarkLabels frame={frame} />
-            <StepButtons frame={frame} trail={buttonTrail} onStepPress={onStepPress} />
-          </>
+          <StepButtons frame={frame} trail={buttonTrail} onStepPress={onStepPress} />
         ) : null}
       </ScrollView>
       <Precipitation

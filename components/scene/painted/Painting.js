@@ -4,7 +4,10 @@ import Progress from "./Progress";
 import Sky from "./Sky";
 import Terrain from "./Terrain";
 
-/** The renderer that every view of a scene shares. A change of `trail` redraws only `Progress`. */
+/**
+ * The renderer that every view of a scene shares. A change of `trail` redraws only `Progress`.
+ * `children` lie over the land and under the steps.
+ */
 export default function Painting({
   frame,
   skyState,
@@ -13,6 +16,7 @@ export default function Painting({
   zenithY,
   isMoving = false,
   onReady,
+  children,
 }) {
   // Deferred, so that a tick is painted before the steps or a change of light are drawn.
   const deferredSkyState = useDeferredValue(skyState);
@@ -34,6 +38,7 @@ export default function Painting({
         shadeDirection={shadeDirection}
         onReady={onReady}
       />
+      {children}
       {deferredTrail ? (
         <Progress frame={frame} trail={deferredTrail} palette={palette} isMoving={isMoving} />
       ) : null}

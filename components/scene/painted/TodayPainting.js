@@ -9,6 +9,9 @@ import FadingPainting from "./FadingPainting";
 import Precipitation from "./Precipitation";
 import { useIsMoving } from "./useIsMoving";
 
+// Wide enough for every caption, so that a new caption does not move the land.
+const RESERVED_HEADING_WIDTH = 240;
+
 export default function TodayPainting({
   sceneId,
   trail,
@@ -22,15 +25,14 @@ export default function TodayPainting({
 }) {
   const topInset = useSafeAreaInsets().top;
   const isMoving = useIsMoving(isAnimated);
-  const textBox = useMemo(
-    () => ({ right: headingWidth, bottom: headingHeight }),
-    [headingWidth, headingHeight],
-  );
+  const right = Math.max(headingWidth, RESERVED_HEADING_WIDTH);
+  const textBox = useMemo(() => ({ right, bottom: headingHeight }), [right, headingHeight]);
   const frame = useMemo(
     () => getTodayFrame(getScene(sceneId), { dayIndex, width, height, topInset, textBox }),
     [sceneId, dayIndex, width, height, topInset, textBox],
   );
   const { conditions, sky } = skyState.palette;
+  const needsPlate = isOverTerrain(frame, { right: headingWidth, bottom: headingHeight });
   const plate = {
     backgroundColor: sky[1],
     height: headingHeight - topInset,
@@ -49,7 +51,7 @@ export default function TodayPainting({
         isMoving={isMoving}
       />
       <Precipitation conditions={conditions} width={width} height={height} isMoving={isMoving} />
-      {isOverTerrain(frame, textBox) ? <View style={[styles.plate, plate]} /> : null}
+      {needsPlate ? <View style={[styles.plate, plate]} /> : null}
     </View>
   );
 }
