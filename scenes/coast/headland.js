@@ -2,6 +2,7 @@ import {
   createList,
   drawBand,
   drawEach,
+  drawEllipse,
   drawLens,
   drawLine,
   drawPolygon,

@@ -57,7 +57,7 @@ const MATERIALS = {
     getColor: (color, palette, depth) =>
       palette.lampsOn ? WINDOW_LIGHT_COLOR : applyLight(color, palette, depth),
   },
-  figure: { getColor: (color, palette) => mixColors(color, applyLight(color, palette), 0.25) },
+  figure: { getColor: (color, palette) => mixColors(color, applyLight(color, palette), 0.18) },
   emissive: { getColor: keepColor },
   lamplight: { getColor: keepColor, getOpacity: showWithLamps },
   glow: { getColor: () => GLOW_GRADIENT, getOpacity: showWithLamps },

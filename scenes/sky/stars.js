@@ -9,7 +9,7 @@ export function paintStars({ starOpacity }, { width, horizonY, textBox }) {
       random(0, width),
       random(0, horizonY * 0.85),
     ]);
-  const milkyWay = createList(260, () => {
+  const milkyWay = createList(Math.round(horizonY * 0.5), () => {
     const position = random();
     return [
       position * width + random(-20, 20),
@@ -25,7 +25,7 @@ export function paintStars({ starOpacity }, { width, horizonY, textBox }) {
       path: drawDots([...scatterStars(130), ...milkyWay]),
       paint: "#cfdcff",
       strokeWidth: 0.8,
-      opacity: starOpacity * 0.65,
+      opacity: starOpacity * 0.5,
     },
     {
       path: drawDots(scatterStars(34).filter(isClearOfText)),

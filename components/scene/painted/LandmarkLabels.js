@@ -34,6 +34,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", left: 0, position: "absolute", right: 0 },
   label: {
     borderRadius: radii.sm,
+    flexShrink: 0,
     fontFamily: fontFamilies.italic,
     overflow: "hidden",
     paddingHorizontal: spacing.md / 2,
