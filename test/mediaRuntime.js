@@ -12,7 +12,6 @@ function createMediaTools() {
     height: maxEdge,
   });
   return {
-    captureView: jest.fn(async () => "cache/postcard.png"),
     deleteTemporaryFile: jest.fn(async () => {}),
     encodeJpegs: jest.fn(async (uri, maxEdges) => maxEdges.map((edge) => encodeJpeg(uri, edge))),
     openTemporaryFile: async () => createByteSource(buildLocatedClip()),
@@ -30,10 +29,10 @@ export async function readTimeline(app, challengeId = app.select(selectCurrentCh
   return app.select(selectTimeline, challengeId);
 }
 
-/** `createTestRuntime` with stand-ins for the codecs, the picker and the share sheet. */
+/** `createTestRuntime` with stand-ins for the codecs and the picker. */
 export async function createMediaRuntime(options) {
   const mediaTools = createMediaTools();
-  const services = { loadMediaTools: async () => mediaTools, sharing: { shareFile: jest.fn() } };
+  const services = { loadMediaTools: async () => mediaTools };
   const app = await createTestRuntime({ ...options, services });
   return {
     ...app,

@@ -1,6 +1,8 @@
+import { useEvent } from "expo";
 import { useVideoPlayer, VideoView } from "expo-video";
 import { useEffect } from "react";
 import { frameStyles } from "./frameStyles";
+import MissingFile from "./MissingFile";
 
 /** Fills its parent. Without `hasControls` it is a silent loop that runs while `isPlaying`. */
 export default function ClipPlayer({ uri, hasControls = false, isPlaying = false }) {
@@ -8,12 +10,14 @@ export default function ClipPlayer({ uri, hasControls = false, isPlaying = false
     newPlayer.loop = !hasControls;
     newPlayer.muted = !hasControls;
   });
+  const { status } = useEvent(player, "statusChange", { status: player.status });
 
   useEffect(() => {
     if (isPlaying) player.play();
     else player.pause();
   }, [isPlaying, player]);
 
+  if (status === "error") return <MissingFile hasMessage />;
   return (
     <VideoView
       player={player}

@@ -1,3 +1,4 @@
+import { Stack } from "expo-router";
 import Mail from "lucide-react-native/icons/mail";
 import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
@@ -55,6 +56,8 @@ export default function ComparisonLayout() {
       footer={<Button label="Make it a postcard" icon={Mail} onPress={controller.openPostcard} />}
       onBack={controller.goBack}
     >
+      {/* On iOS 26, a rightward drag anywhere on the screen would otherwise go back. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <ChoiceChips
         label="View"
         options={MODE_OPTIONS}

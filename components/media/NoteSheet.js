@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { getNoteError } from "../../hooks/media/mediaText";
+import { getNoteError } from "../../rules/challenge/notes";
 import { Button, Sheet, TextField, Typography } from "../ui";
 
 export default function NoteSheet({ initialText, isSaving, onSave, onClose }) {

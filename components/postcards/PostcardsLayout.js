@@ -3,7 +3,6 @@ import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import Share from "lucide-react-native/icons/share";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { usePostcardsController } from "../../hooks/postcards/usePostcardsController";
-import { POSTCARD_TEMPLATES } from "../../rules/media/postcards";
 import { radii, spacing } from "../../src/design";
 import { printColors } from "../../src/design/printColors";
 import ChallengePicker from "../media/ChallengePicker";
@@ -12,14 +11,10 @@ import MediaFallback from "../media/MediaFallback";
 import { formatDayCaption, formatDayTitle } from "../media/mediaLabels";
 import { Button, ChoiceChips, Notice, Screen } from "../ui";
 import Postcard from "./Postcard";
-import { getUnlockCopy, TEMPLATE_LABELS } from "./postcardCopy";
+import { getUnlockCopy } from "./postcardCopy";
 import PostcardExport from "./PostcardExport";
 import { CARD_HEIGHT, CARD_WIDTH } from "./postcardGeometry";
-
-const TEMPLATE_OPTIONS = POSTCARD_TEMPLATES.map((value) => ({
-  value,
-  label: TEMPLATE_LABELS[value],
-}));
+import TemplatePicker from "./TemplatePicker";
 
 function PostcardBrowser() {
   const { cards, challenge, exportedPostcard, postcard, ...controller } = usePostcardsController();
@@ -38,13 +33,7 @@ function PostcardBrowser() {
   return (
     <View style={styles.content}>
       <ChallengePicker {...controller.challengeChoice} />
-      <ChoiceChips
-        label="Postcard"
-        options={TEMPLATE_OPTIONS}
-        value={postcard.template}
-        isStretched
-        onChange={controller.selectTemplate}
-      />
+      <TemplatePicker value={postcard.template} onChange={controller.selectTemplate} />
       <View style={styles.preview}>
         <FittedFrame aspectRatio={CARD_WIDTH / CARD_HEIGHT} minHeight={300} style={styles.card}>
           {({ width }) => (

@@ -4,13 +4,6 @@ import { getLandmarkAt } from "../../scenes/catalog";
 import { formatCount } from "../../utils/format";
 import { formatInterval } from "../media/mediaLabels";
 
-export const TEMPLATE_LABELS = {
-  milestone: "Milestone",
-  thenNow: "Then & now",
-  forgiven: "Forgiven",
-  finish: "Finish",
-};
-
 const MILESTONES = {
   25: { line: "A third of the way, on my own two feet.", lighting: "day" },
   50: { line: "Fifty steps on. The light is in sight.", lighting: "golden" },

@@ -2,15 +2,16 @@ import { useLocalSearchParams } from "expo-router";
 import { useEffect, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { useServices } from "../../context/ServicesContext";
+import { getNoteError } from "../../rules/challenge/notes";
 import { selectActiveDate } from "../../store/journey/selectors";
-import { createDraft, deleteTemporaryFiles, pickDraft } from "../../store/media/draftThunks";
+import { createDraft, pickDraft } from "../../store/media/draftThunks";
 import { deleteMedia } from "../../store/media/mediaThunks";
 import { saveMedia } from "../../store/media/saveThunks";
 import { selectDayIndexOnDate } from "../../store/media/selectors";
 import { navigateBack } from "../navigation";
 import { useAsyncAction } from "../useAsyncAction";
-import { CAPTURE_MESSAGES, getNoteError } from "./mediaText";
 import { useCamera } from "./useCamera";
+import { useDraft } from "./useDraft";
 import { useLeaveGuard } from "./useLeaveGuard";
 import { useMediaTimeline } from "./useMediaTimeline";
 
@@ -24,26 +25,14 @@ function useCaptureDate(requestedDate) {
 
 export function useCaptureController() {
   const dispatch = useDispatch();
-  const { logError, openSystemSettings } = useServices();
+  const { openSystemSettings } = useServices();
   const params = useLocalSearchParams();
   const { timeline } = useMediaTimeline();
   const replacedItem = timeline.find(({ id }) => id === params.replaceId);
   const captureDate = useCaptureDate(params.date);
-  const [{ draft, refusal, draftDate }, setResult] = useState({});
+  const { date, discardDraft, draft, refusal, reviewDraft } = useDraft(captureDate);
   const [note, setNote] = useState(replacedItem?.note ?? "");
   const [isSaved, setIsSaved] = useState(false);
-  const date = draft ? draftDate : captureDate;
-
-  // `captureDate` is read before the await, so a draft keeps its date across midnight.
-  async function reviewDraft(resultPromise) {
-    setResult({});
-    try {
-      setResult({ draftDate: captureDate, ...(await resultPromise) });
-    } catch (error) {
-      logError(error);
-      setResult({ refusal: "cameraError" });
-    }
-  }
 
   const camera = useCamera((assetPromise) =>
     reviewDraft(assetPromise.then((asset) => dispatch(createDraft(asset)))),
@@ -56,11 +45,6 @@ export function useCaptureController() {
   });
   const leavePrompt = useLeaveGuard(Boolean(draft || note) && !isSaved);
 
-  useEffect(() => {
-    if (!draft) return undefined;
-    return () => void dispatch(deleteTemporaryFiles([draft.uri, draft.thumbnailUri]));
-  }, [dispatch, draft]);
-
   // Runs after the render that disables the leave guard.
   useEffect(() => {
     if (isSaved) navigateBack("/media");
@@ -70,7 +54,7 @@ export function useCaptureController() {
     day: { date, dayIndex: useSelector((state) => selectDayIndexOnDate(state, date)) },
     camera,
     overlayItem: timeline.find(({ id }) => id !== params.replaceId),
-    message: CAPTURE_MESSAGES[refusal],
+    refusal,
     pickFromLibrary,
     isPicking,
     openSystemSettings,
@@ -80,7 +64,7 @@ export function useCaptureController() {
     setNote,
     saveDraft,
     isSaving: isSaving || isSaved,
-    discardDraft: () => setResult({}),
+    discardDraft,
     leavePrompt,
     goBack: () => navigateBack("/media"),
   };

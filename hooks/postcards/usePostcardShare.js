@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { useDispatch } from "react-redux";
 import { useServices } from "../../context/ServicesContext";
-import { deleteTemporaryFiles } from "../../store/media/draftThunks";
 import { recordPostcard } from "../../store/media/mediaThunks";
 
 const FILE_NAME_PARTS = {
@@ -31,11 +30,11 @@ export function usePostcardShare(challengeId) {
     const { template, dayIndex } = exportedPostcard;
     const fileName = `cairnlight-${FILE_NAME_PARTS[template]}-day-${dayIndex}.png`;
     const { captureView } = await loadMediaTools();
-    const uri = await captureView(view);
+    const { uri, releaseFile } = await captureView(view);
     try {
       await sharing.shareFile({ uri, fileName, mimeType: "image/png" });
     } finally {
-      await dispatch(deleteTemporaryFiles([uri]));
+      releaseFile();
     }
     await dispatch(recordPostcard(challengeId, exportedPostcard));
     setExportedPostcard(null);

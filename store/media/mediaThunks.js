@@ -1,32 +1,24 @@
-import { listDoneDates, traceChallenge } from "../../rules/challenge/traceChallenge";
 import { isPostcardRecorded } from "../../rules/media/postcards";
-import { readChallengeRecords, readChallenges } from "../../storage/challengeQueries";
 import { deleteMediaRow, insertPendingPaths, readMediaRecords } from "../../storage/mediaQueries";
+import { readTracedChallenge } from "../../storage/readTracedChallenge";
 import { insertRows, updateRow } from "../../storage/rows";
 import { commitWrite } from "../commitWrite";
+import { selectToday } from "../journey/selectors";
 import { deletePendingFiles } from "./fileCleanup";
 import { mediaDeleted, mediaNoteChanged, mediaRecordsRead, postcardRecorded } from "./mediaSlice";
 import { selectCurrentChallengeId, selectMediaRecords } from "./selectors";
 
-async function readEarlierChallenge(connection, challengeId) {
-  const challenges = await readChallenges(connection);
-  const challenge = challenges.find(({ id }) => id === challengeId);
-  if (!challenge) return {};
-
-  const { missions, ticksByDate, dateMarks } = await readChallengeRecords(connection, challengeId);
-  const doneDates = listDoneDates(missions, ticksByDate);
-  const tickDates = Object.keys(ticksByDate);
-  return { challenge, days: traceChallenge({ challenge, doneDates, tickDates, dateMarks }).days };
-}
-
 export function loadMediaRecords(challengeId) {
   return async (dispatch, getState, { database, logError }) => {
     const isCurrent = challengeId === selectCurrentChallengeId(getState());
+    const today = selectToday(getState());
     try {
-      const records = await database.read(async (connection) => ({
-        ...(await readMediaRecords(connection, challengeId)),
-        ...(isCurrent ? {} : await readEarlierChallenge(connection, challengeId)),
-      }));
+      const records = await database.read(async (connection) => {
+        const rows = await readMediaRecords(connection, challengeId);
+        if (isCurrent) return rows;
+        const { challenge, trace } = await readTracedChallenge(connection, challengeId, today);
+        return { ...rows, challenge, days: trace.days };
+      });
       dispatch(mediaRecordsRead({ challengeId, status: "ready", ...records }));
     } catch (error) {
       logError(error);

@@ -2,6 +2,7 @@ import Blend from "lucide-react-native/icons/blend";
 import Timer from "lucide-react-native/icons/timer";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { MAX_VIDEO_SECONDS } from "../../../rules/limits";
 import { spacing } from "../../../src/design";
 import { Button, Notice } from "../../ui";
 import FittedFrame from "../FittedFrame";
@@ -13,11 +14,19 @@ import CameraProgress from "./CameraProgress";
 import CameraUnavailable from "./CameraUnavailable";
 import Viewfinder from "./Viewfinder";
 
+const REFUSAL_MESSAGES = {
+  cancelled: "Nothing was chosen, so nothing has been saved.",
+  tooLong: `That clip is longer than ${MAX_VIDEO_SECONDS} seconds. Trim it in your photos app, or choose another.`,
+  unreadable:
+    "That couldn’t be opened as a photo or clip. Choose another, or check your phone’s free space.",
+  cameraError: "The camera couldn’t take that one. Check your phone’s free space and try again.",
+};
+
 /** `camera` is the result of `useCamera`. `overlayItem` is the photo to line the pose up with. */
 export default function CameraPanel({
   camera: { viewfinderRef, ...camera },
   overlayItem,
-  message,
+  refusal,
   isPicking,
   onPick,
   onOpenSettings,
@@ -29,7 +38,7 @@ export default function CameraPanel({
 
   return (
     <>
-      {message ? <Notice message={message} /> : null}
+      {refusal ? <Notice message={REFUSAL_MESSAGES[refusal]} /> : null}
       {isBlocked ? (
         <CameraUnavailable
           isDenied={status === "denied"}

@@ -39,7 +39,7 @@ export default function CaptureLayout() {
         <CameraPanel
           camera={capture.camera}
           overlayItem={capture.overlayItem}
-          message={capture.message}
+          refusal={capture.refusal}
           isPicking={capture.isPicking}
           onPick={capture.pickFromLibrary}
           onOpenSettings={capture.openSystemSettings}

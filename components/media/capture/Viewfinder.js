@@ -1,5 +1,5 @@
 import { CameraView, useCameraPermissions, useMicrophonePermissions } from "expo-camera";
-import { useEffect, useImperativeHandle, useRef } from "react";
+import { useEffect, useImperativeHandle, useLayoutEffect, useRef } from "react";
 import { AppState } from "react-native";
 import { MAX_VIDEO_SECONDS } from "../../../rules/limits";
 import { frameStyles } from "../frameStyles";
@@ -23,7 +23,8 @@ export default function Viewfinder({ ref, facing, mediaType, onStatusChange }) {
     stopRecording: () => cameraRef.current.stopRecording(),
   }));
 
-  useEffect(() => {
+  // A layout effect disables the shutter in the same frame in which the camera restarts.
+  useLayoutEffect(() => {
     onStatusChange(isDenied ? "denied" : "starting");
   }, [facing, isDenied, mediaType, onStatusChange]);
 

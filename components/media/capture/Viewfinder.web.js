@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useRef } from "react";
+import { useImperativeHandle, useLayoutEffect, useRef } from "react";
 import { MAX_VIDEO_SECONDS } from "../../../rules/limits";
 import { PHOTO_ASPECT_RATIO } from "../../../rules/media/dimensions";
 
@@ -48,7 +48,8 @@ export default function Viewfinder({ ref, facing, mediaType, onStatusChange }) {
     stopRecording: () => recorderRef.current.stop(),
   }));
 
-  useEffect(() => {
+  // A layout effect disables the shutter in the same frame in which the stream closes.
+  useLayoutEffect(() => {
     let stream;
     let isCancelled = false;
 
