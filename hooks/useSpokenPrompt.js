@@ -8,6 +8,8 @@ export function useSpokenPrompt(prompt) {
   const dispatch = useDispatch();
   const { logError, speechSynthesis } = useServices();
   const isMuted = useSelector(selectIsGuideMuted);
+  // Earlier questions stay mounted in the stack, and must not speak when a later one unmutes.
+  const [wasMutedOnMount] = useState(isMuted);
   const [isSpeaking, setIsSpeaking] = useState(false);
   const pendingCountRef = useRef(0);
 
@@ -24,15 +26,21 @@ export function useSpokenPrompt(prompt) {
   }, [logError, speechSynthesis]);
 
   useEffect(() => {
-    if (!isMuted) speakPrompt();
+    if (!wasMutedOnMount) speakPrompt();
     return () => void stopSpeaking();
-  }, [isMuted, speakPrompt, stopSpeaking]);
+  }, [speakPrompt, stopSpeaking, wasMutedOnMount]);
+
+  function toggleMute() {
+    dispatch(guideMuteToggled());
+    if (isMuted) speakPrompt();
+    else stopSpeaking();
+  }
 
   return {
     isMuted,
     isSpeaking,
     stopSpeaking,
     repeatPrompt: () => stopSpeaking().then(speakPrompt),
-    toggleMute: () => dispatch(guideMuteToggled()),
+    toggleMute,
   };
 }

@@ -46,7 +46,7 @@ const isJoinedAtConjunction = createJoinMatcher(CONJUNCTION_JOINS);
 const isJoinedWhenUnmarked = createJoinMatcher(UNMARKED_JOINS);
 
 /** Returns whether `text` starts with a verb, a negation or an amount. */
-function startsWithClause(text) {
+export function startsWithClause(text) {
   return CLAUSE_PATTERN.test(text) && !COMPOUND_NOUN_PATTERN.test(text);
 }
 
@@ -57,7 +57,8 @@ export function startsWithMission(text) {
 /** `isInObjectList` is true if `after` is one of several objects: "call mum|, dad and gran". */
 export function isCommaBoundary(context, isInObjectList) {
   if (ADVERBIAL_PATTERN.test(context.after) || isJoinedAtComma(context)) return false;
-  return startsWithMission(context.after) || !startsWithClause(context.before) || !isInObjectList;
+  const takesObjects = startsWithClause(context.before) && !AMOUNT_PATTERN.test(context.before);
+  return startsWithMission(context.after) || !(takesObjects && isInObjectList);
 }
 
 export function isConjunctionBoundary(context) {

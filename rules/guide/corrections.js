@@ -18,7 +18,7 @@ const NEGATIONS = `not, dont, never, without, wont, cant, wouldnt, shouldnt, doe
 
 /** Words that may stand between a negation and the phrase that it rules out. */
 const NEGATION_BRIDGES = `want, wanna, need, have, having, like, think, make, send, let, give, put, to,
-  me, it, i, be, do, go, going, an?, any, the, my, ever, even, really, for, of, on, full, hard, take,
+  me, it, i, be, do, go, going, an?, any, the, my, ever, even, really, for, of, on, full, hard, take, use,
   photos?, pictures?, 1, \\w+ or`;
 
 const NEGATED_BEFORE_PATTERN = compileSuffix(

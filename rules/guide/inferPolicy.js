@@ -1,6 +1,12 @@
 import { MAX_GRACE_ALLOWANCE } from "../limits.js";
 import { isRejected, listRevisions } from "./corrections.js";
-import { compileExact, compilePhrases, getMatchContext, removePhrases } from "./phrases.js";
+import {
+  compileExact,
+  compilePhrases,
+  compilePrefix,
+  getMatchContext,
+  removePhrases,
+} from "./phrases.js";
 import {
   NON_ALLOWANCE_NUMBERS,
   POLICY_PHRASES,
@@ -16,11 +22,15 @@ const POLICY_PATTERNS = Object.entries(POLICY_PHRASES).map(([policy, phrases]) =
 const WEAK_GRACE_PATTERN = compilePhrases(WEAK_GRACE_PHRASES, "g");
 const UNDECIDED_PATTERN = compilePhrases(UNDECIDED_PHRASES);
 const NON_ALLOWANCE_PATTERN = compilePhrases(NON_ALLOWANCE_NUMBERS, "g");
-const COUNT_PATTERN = compilePhrases("\\d+, once(?! i| the| th\\w+), twice, a single", "g");
+const COUNT_PATTERN = compilePhrases(
+  "\\d+, once(?! i| the| th\\w+), twice, a single, a(?= day of grace| grace day)",
+  "g",
+);
 const BARE_COUNT_PATTERN = compileExact(
   "(just )?(give me|i want|id like|i get) \\d( days?)?( please)?( [.!])?",
 );
-const COUNT_WORDS = { once: 1, "a single": 1, twice: 2 };
+const QUESTION_PATTERN = compilePrefix("what (is|does|are), whats");
+const COUNT_WORDS = { a: 1, once: 1, "a single": 1, twice: 2 };
 
 function listAcceptedMatches(text, pattern) {
   return [...text.matchAll(pattern)].filter((match) => !isRejected(match));
@@ -37,13 +47,13 @@ function listMentions(text) {
 }
 
 function readAllowance(text) {
-  const match = listAcceptedMatches(removePhrases(text, NON_ALLOWANCE_PATTERN), COUNT_PATTERN).at(
-    -1,
-  );
+  const countableText = removePhrases(text, NON_ALLOWANCE_PATTERN);
+  const match = listAcceptedMatches(countableText, COUNT_PATTERN).at(-1);
   return match ? (COUNT_WORDS[match[0]] ?? Number(match[0])) : null;
 }
 
 function readPolicy(text) {
+  if (QUESTION_PATTERN.test(text)) return null;
   const mentions = listMentions(text);
   if (mentions.length === 0) {
     const isGrace =
@@ -53,8 +63,7 @@ function readPolicy(text) {
 
   const policies = new Set(mentions.map(({ policy }) => policy));
   const lastMention = mentions.at(-1);
-  if (policies.size === 1)
-    return /^(what|whats) /.test(text) && UNDECIDED_PATTERN.test(text) ? null : lastMention.policy;
+  if (policies.size === 1) return lastMention.policy;
 
   const isAlternative = /\bor( maybe| just| a)?$/.test(getMatchContext(lastMention.match).before);
   if (isAlternative || UNDECIDED_PATTERN.test(text)) return null;

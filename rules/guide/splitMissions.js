@@ -29,6 +29,9 @@ const ABBREVIATION_PATTERN = compileExact(connectives.ABBREVIATIONS);
 const UNIT_ABBREVIATION_PATTERN = compileExact(connectives.UNIT_ABBREVIATIONS);
 const OBJECT_LIST_PATTERN = /^(?:(?:[a-z]+ ){1,3}, )*?(?:[a-z]+ ){0,3}?(?:and|or|&) (.+)/;
 
+const LEADING_SYMBOLS_PATTERN = /^[^\p{L}\p{N}]+/u;
+const QUOTED_PATTERN = /^["“](?!\s)([^"“”]+)(?<!\s)["”]$/;
+
 const BRACKET_DEPTHS = new Map([
   ["(", 1],
   ["[", 1],
@@ -93,7 +96,7 @@ function isBoundary({ text, tokens }, start, index) {
   const { word } = tokens[index];
   if (TERMINATOR_PATTERN.test(word)) return true;
 
-  const before = readBackward(tokens, start, index);
+  const before = readBackward(tokens, start, index).replace(LEADING_SYMBOLS_PATTERN, "");
   const createContext = (following) => ({ before, after: following.split(CLAUSE_END_PATTERN)[0] });
   if (word.startsWith(".")) return isSentenceEnd(tokens, index);
   if (COMMA_PATTERN.test(word)) {
@@ -102,7 +105,7 @@ function isBoundary({ text, tokens }, start, index) {
   }
 
   const isInsideCompound = !/\s/.test(text.slice(tokens[index - 1].end, tokens[index].start));
-  if (isInsideCompound) return false;
+  if (isInsideCompound || before === "") return false;
 
   const upcoming = readForward(tokens, index);
   if (SEQUENCER_PATTERN.test(upcoming)) return true;
@@ -146,5 +149,7 @@ function splitLine({ text, isListItem }) {
 
 /** Splits an answer into missions. Each is an exact substring of `text`, and they are in order. */
 export function splitMissions(text) {
-  return listContentLines(text).flatMap(splitLine);
+  return listContentLines(text)
+    .flatMap(splitLine)
+    .map((mission) => mission.replace(QUOTED_PATTERN, "$1"));
 }

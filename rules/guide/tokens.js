@@ -1,20 +1,21 @@
 import { readNumber } from "./numbers.js";
 
+// These are strings because Babel rewrites the `source` of a regular expression literal with /u.
 const TOKEN_PATTERNS = [
-  /https?:\/\/\S*[^\s,;.]/u,
-  /[ap]\.m\b\.?|e\.g\.|i\.e\.|h[2₂]o/u,
+  String.raw`https?://\S*[^\s,;.]`,
+  String.raw`[ap]\.m\b\.?|e\.g\.|i\.e\.|h[2₂]o`,
   // A clock time.
-  /\d{1,2}:\d\d/u,
+  String.raw`\d{1,2}:\d\d`,
   // Thousands groups. A plain space groups only where it cannot be separating two numbers.
-  /\d{1,3}(?:[,.'’\u00a0\u2009\u202f]\d{3}){1,3}(?!\d)/u,
-  /\d{1,2} (?:000|\d{3}(?= ?(?:steps|ml (?:of|water))))/u,
+  String.raw`\d{1,3}(?:[,.'’\u00a0\u2009\u202f]\d{3}){1,3}(?!\d)`,
+  String.raw`\d{1,2} (?:000|\d{3}(?= ?(?:steps|ml (?:of|water))))`,
   // A fraction, a decimal or an integer.
-  /[1-3][/⁄][2-48](?!\d)|\d+(?:[.,]\d+)?|(?<!\S)\.\d+/u,
-  /\p{L}[\p{L}\p{M}\u00ad]*(?:['’‘`´]\p{L}+)?/u,
+  String.raw`[1-3][/⁄][2-48](?!\d)|\d+(?:[.,]\d+)?|(?<!\S)\.\d+`,
+  String.raw`\p{L}[\p{L}\p{M}\u00ad]*(?:['’‘\x60´]\p{L}+)?`,
   // Any other visible character.
-  /[^\s\p{Cc}\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069]/u,
+  String.raw`[^\s\p{Cc}\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069]`,
 ];
-const TOKEN_PATTERN = new RegExp(TOKEN_PATTERNS.map(({ source }) => source).join("|"), "giu");
+const TOKEN_PATTERN = new RegExp(TOKEN_PATTERNS.join("|"), "giu");
 
 const HESITATION_PATTERN = /^(u+m+|u+h+m*|e+r+m*|h+m+|m{3,}|a+h+)$/;
 const HYPHEN_PATTERN = /^[-‐‑–]$/;
@@ -36,7 +37,8 @@ function scanTokens(text) {
     const word = normalizeToken(source);
     const neighbours = `${text[start - 1] ?? " "}${text[end] ?? " "}`;
     if (HYPHEN_PATTERN.test(source) && /^[\p{L}\p{N}]{2}$/u.test(neighbours)) {
-      if (/^\d\d$/.test(neighbours)) tokens.push({ word: "to", start, end });
+      const isRange = /^\d\d$/.test(neighbours) && text[end + 1] !== "/";
+      if (isRange) tokens.push({ word: "to", start, end });
     } else if (!HESITATION_PATTERN.test(word)) {
       tokens.push({ word, start, end });
     }

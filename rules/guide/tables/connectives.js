@@ -13,25 +13,26 @@ export const INTENTIONS = `(i|we)${ADVERB} (want|need|have|plan|hope|intend|aim|
   (id|i would)${ADVERB} (like|love|want)( to)?, i${ADVERB} (wanna|gotta|should|must|shall|might|could),
   (im|i am|were)${ADVERB} (going to|gonna|(planning|hoping|trying|aiming|looking|committing) to),
   (ill|i will)${ADVERB}, i${ADVERB} (want|need), ive got to, i commit to, im thinking( of| about)?,
+  im planning on, (what|all) (i want|id like|im going) to do( (each|every) day)? is,
   (my|the) ((main|first|second|third|next|last|other|daily) )?(${GOALS}|1) (is|are|would be|will be)( to)?`;
 
 /** Trimmed from the start of a mission. */
 export const LEAD_INS = `${INTENTIONS}, (every ?day|each day|daily|every single day)(?= [,:]| i[dm]? | ill |$),
-  (for|over|during) (the next|the|these|all|this|my) (75 days?( challenge)?|challenge),
-  (want|need|going|plan|hope|try|id like) to, try and, wanna, gonna, to(?! dos?), ok(ay)?, so, well(?! \\w+ed),
-  right(?! after| before), alright, all right, yes, yeah, yep, sure, oh, hi, hello, hey, like, maybe,
+  for 75 days, (for|over|during) (the next|the|these|all|this|my) (75 days?( challenge)?|challenge),
+  (want|need|going|plan|hope|try|id like) to, try and, wanna, gonna, to(?! dos?), ok(ay)?, so, well(?! \\w+ed| being),
+  right(?= [,.]| so| i| ok|$), alright, all right, yes, yeah, yep, sure, oh, hi, hello, hey, like, maybe,
   perhaps, probably, definitely, basically, honestly, obviously, actually, anyway, just, please,
   of course, you know, i (think|guess|suppose|mean|reckon), (lets|let me) (see|think|say), lets,
   what else, first(ly)?(?! thing| \\d| hour| meal| aid), first (of all|off|up), second(ly)?(?= ,| i),
-  (third|fourth|fifth)(ly)?(?= ,| i), secondly, thirdly, next, then, finally, lastly, last but not least,
+  (third|fourth|fifth)(ly)?(?= ,| i), secondly, thirdly, next(?! \\. js| days?), then, finally, lastly, last but not least,
   last(?= ,), after that, on top of that, 1 more thing, and, also, plus, but, as well as, &, \\+,
   number \\d( is)?, thats (about |pretty much )?(it|all|everything)( for now| really)?, thanks,
   thank you(?! notes?| cards?)`;
 
 /** Trimmed from the end of a mission. */
-export const SIGN_OFFS = `and, (and )?then, also, too, as well, please, thanks, etc, and so on, oh, so(?<! or so),
+export const SIGN_OFFS = `and, (and )?then, also, too, as well, (?<!say |give )(please|thanks), etc, and so on, oh, so(?<! or so),
   i (think|guess|suppose), you know, yeah, ok(ay)?, maybe, (and|or) (stuff|something|whatever),
-  thats (about |pretty much )?(it|all|everything)( for now| really)?, &, \\+, plus`;
+  thats (about |pretty much )?(it|all|everything)( for now| really)?, &, (?<!\\d |c |\\+ )(\\+|plus)`;
 
 /** A heading, matched against a whole line or the text before a colon. */
 export const TITLES = `(\\S+ ){0,4}(goals|rules|missions|habits|tasks|checklist|commitments|non negotiables|challenge)( (for|are|this) .*| \\d+)?,

@@ -10,7 +10,14 @@ import {
   QUALIFIERS,
 } from "./connectives.js";
 import { FOODS } from "./kinds.js";
-import { ACTIVITIES, AMOUNT, NOUN_VERBS, VERBLESS_MISSIONS, VERBS } from "./missionStarts.js";
+import {
+  ACTIVITIES,
+  AMOUNT,
+  COMMON_OBJECTS,
+  NOUN_VERBS,
+  VERBLESS_MISSIONS,
+  VERBS,
+} from "./missionStarts.js";
 import { UNIT } from "./units.js";
 
 const ANYTHING = "\\S*";
@@ -79,6 +86,11 @@ export const COMMA_JOINS = [
 export const CONJUNCTION_JOINS = [
   { example: "sit down| and read", before: `^${joinPhrases(PREPARATIONS)}`, after: ANYTHING },
   { example: "eat between 12| and 8 pm", before: "between \\S+( [ap]\\.?m\\.?)?", after: ANYTHING },
+  {
+    example: "do my morning| and evening skincare",
+    before: "(my|the|an?) morning(?<!in the morning)",
+    after: "evening",
+  },
   { example: "brush| and floss", before: "brush", after: "floss" },
   { example: "log what I eat| and drink", before: "food, i [a-z]+", after: "drink$, spend$" },
   { example: "rest| and relax", before: "rest, warm up", after: "relax, recover, cool down" },
@@ -95,6 +107,11 @@ export const CONJUNCTION_JOINS = [
 export const UNMARKED_JOINS = [
   { example: "go for a| run", before: OPEN_ENDINGS, after: ANYTHING },
   { example: "a long| walk", before: NOUN_MODIFIERS, after: NOUN_VERBS },
+  {
+    example: "read a personal finance| book",
+    before: `(an?|my|1|of|no|some)( [a-z]+){0,2} (?!(${joinPhrases(COMMON_OBJECTS, FOODS)}|${UNIT})$)[a-z]+`,
+    after: `${joinPhrases(NOUN_VERBS, "hold, sit, talk, use, drink, log, visit, hug, start, look")}($| (and|then|${VERB}|${joinPhrases(ADVERBIALS)}$(?<!for \\d.*)))`,
+  },
   {
     example: "a 30 minute| walk",
     before: `(^|(an?|\\d|x|do|take|get|drink|go for|go on) )${AMOUNT}(?<!steps|pages|ups|squats|words)`,

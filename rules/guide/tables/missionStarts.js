@@ -35,7 +35,7 @@ export const ACTIVITIES = `${EXERCISES}, meditation, mindfulness, breathwork, pr
   affirmations, journall?ing, reading, writing, drawing, studying, revision, homework, coding,
   cooking, cleaning, flossing, skin ?care, vitamins, supplements, creatine, sunscreen, duolingo,
   anki, wordle, piano, guitar, steps, hydration, (clean|healthy) eating, (intermittent )?fasting,
-  diet, keto, selfie, photo, inbox 0`;
+  diet, keto, sleep, chapter, lesson, early nights?, selfie, photo, inbox 0`;
 
 /** Phrases without a verb that start a mission even with no punctuation before them. */
 export const VERBLESS_MISSIONS = `(in )?bed (by|before), (up|asleep|awake) (by|before|at) \\d\\S*,
@@ -57,3 +57,9 @@ export const COUNTED_MISSIONS = "\\d (workouts|walks|meals), (?<![a\\d] )(gallon
 /** Openings of a mission that are still waiting for their amount: "get through| ten pages". */
 export const AMOUNT_VERBS = `read, walk, write, drink, get (in|through|up to), aim, (fit|squeeze|put) in,
   (?!(meditate|floss|journal|stretch|pray|gym|yoga)$)[a-z]+$`;
+
+/** Nouns that usually end a phrase, so that a verb after them starts a new mission. */
+export const COMMON_OBJECTS = `bed, teeth, face, room, desk, house, kitchen, dishes, laundry, dog, cat,
+  plants, water, book, chapter, bible, journal, photo, picture, pic, selfie, walk, run, swim, shower,
+  vitamins, meds, friend, mum, mom, dad, sister, brother, family, kids, diet, exercise, yoga, tv,
+  media, screens, smoking, drinking, snacking, reading, meditation, homework, breakfast, lunch, dinner, day`;

@@ -69,7 +69,7 @@ export const UNIT_MODIFIERS = `whole, full, entire, good, solid, quick, brisk, e
 
 /** Words before an amount that make it an upper limit: "under 30 minutes". */
 export const LIMIT_PREFIXES = `under, below, (less|fewer) than, (no|not|never) (more|longer) than,
-  max(imum)?( of| :)?, at most, within( the first)?, up to, <( =)?, ≤, every, each, per,
+  max(imum)?( of| :)?, at most, within( the first| an?)?, up to, <( =)?, ≤, every, each, per,
   (once|twice|times), the (first|last)`;
 
 /** Words earlier in a clause that make any amount in it a limit: "limit TV to an hour". */
@@ -77,7 +77,7 @@ export const LIMIT_VERBS = `no, not, dont, never, avoid, limit(ed|ing)?, cap(ped
   reduce, cut, stop, quit, nothing`;
 
 /** Words after an amount that make it a limit or a point in time: "an hour earlier". */
-export const LIMIT_SUFFIXES = `(([a-z]+|,) ){0,5}(max|maximum|tops|limit|at (the )?most),
+export const LIMIT_SUFFIXES = `(([a-z]+|,) ){0,5}(max|maximum|tops|limit|at (the )?most)(?! effort| speed| intensity),
   ([a-z]+ ){0,4}or (less|fewer|under), earl(y|ier)(?! in), later?(?! in| at), past, apart, ago`;
 
 /** Words that make "N minutes before X" a point in time: "phone off an hour before bed". */
@@ -85,7 +85,7 @@ export const DEADLINE_CUES = `off, away, down, finish, wake, up, arrive, leave, 
   bed, unplug, take`;
 
 /** Phrases that contain a limit word and set no limit. */
-export const FALSE_LIMITS = `(no|not|never) (less|fewer) than, no (excuses?|exceptions?),
+export const FALSE_LIMITS = `(no|not|never) (less|fewer) than, no (excuses?|exceptions?|days off|rest days),
   no matter (what|the [a-z]+), dont (forget|skip|miss), never (skip|miss), non stop,
   (build|work)(ing)? up to`;
 
