@@ -4,7 +4,6 @@ import { SvgXml } from "react-native-svg";
 import { useSelector } from "react-redux";
 import { useColors } from "../../context/AppearanceContext";
 import { fontFamilies } from "../../src/design";
-import { selectChangeCount, selectToday } from "../../store/journey/selectors";
 import { createTaskHandler } from "../../widgets/appWidget/createTaskHandler";
 import { renderAppWidget } from "../../widgets/appWidget/renderAppWidget";
 import { selectWidgetViews } from "../../widgets/selectWidgetViews";
@@ -68,8 +67,7 @@ function WidgetNode({ element: { type, props }, onClick }) {
 /** Draws the Android widget's real element tree, and sends taps to its real task handler. */
 export default function AndroidPreview({ size, runtime, onOpenUrl }) {
   const { scheme } = useColors();
-  const today = useSelector(selectToday);
-  useSelector(selectChangeCount);
+  const { today } = useSelector((state) => state.journey);
   const [view] = selectWidgetViews(runtime.store.getState(), today, 1);
   const handleWidgetTask = createTaskHandler({ loadRuntime: async () => runtime });
 
