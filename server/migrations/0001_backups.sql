@@ -22,19 +22,37 @@ CREATE TABLE media (
   byte_count bigint NOT NULL,
   is_referenced boolean NOT NULL DEFAULT false,
   uploaded_at timestamptz NOT NULL DEFAULT now(),
+  media_key bigint GENERATED ALWAYS AS IDENTITY,
   PRIMARY KEY (token_hash, media_id)
 );
 
 CREATE INDEX media_unreferenced ON media (token_hash) WHERE NOT is_referenced;
 
 CREATE TABLE chunks (
-  token_hash bytea NOT NULL,
-  media_id text COLLATE "C" NOT NULL,
+  media_key bigint NOT NULL,
   chunk_index integer NOT NULL,
   bytes bytea NOT NULL,
-  PRIMARY KEY (token_hash, media_id, chunk_index),
-  FOREIGN KEY (token_hash, media_id) REFERENCES media ON DELETE CASCADE
+  PRIMARY KEY (media_key, chunk_index)
 );
+
+-- Deleting gigabytes outlasts a request's timeout. So chunks are deleted with their media only up
+-- to 64 MiB. Above that they become unreachable at once, and the cleanup job deletes them.
+CREATE TABLE deleted_media (
+  media_key bigint PRIMARY KEY
+);
+
+CREATE FUNCTION delete_or_queue_chunks() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF (SELECT sum(byte_count) FROM deleted_rows) > 64 * 1024 * 1024 THEN
+    INSERT INTO deleted_media SELECT media_key FROM deleted_rows;
+  ELSE
+    DELETE FROM chunks WHERE media_key = ANY (ARRAY(SELECT media_key FROM deleted_rows));
+  END IF;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER media_deleted AFTER DELETE ON media REFERENCING OLD TABLE AS deleted_rows
+FOR EACH STATEMENT EXECUTE FUNCTION delete_or_queue_chunks();
 
 -- Ciphertext is incompressible, and EXTERNAL skips the attempt.
 ALTER TABLE backups ALTER snapshot SET STORAGE EXTERNAL;
@@ -42,4 +60,5 @@ ALTER TABLE chunks ALTER bytes SET STORAGE EXTERNAL;
 
 -- Down Migration
 
-DROP TABLE chunks, media, backups;
+DROP TABLE deleted_media, chunks, media, backups;
+DROP FUNCTION delete_or_queue_chunks;

@@ -134,9 +134,10 @@ BEGIN
   ON CONFLICT (token_hash, media_id) DO UPDATE SET
     chunk_count = media.chunk_count + 1,
     byte_count = media.byte_count + length(_bytes),
-    uploaded_at = now();
-  INSERT INTO chunks (token_hash, media_id, chunk_index, bytes)
-  VALUES (_token_hash, _media_id, _chunk_index, _bytes);
+    uploaded_at = now()
+  RETURNING * INTO _media;
+  INSERT INTO chunks (media_key, chunk_index, bytes)
+  VALUES (_media.media_key, _chunk_index, _bytes);
   RETURN '{}';
 END $$;
 

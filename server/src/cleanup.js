@@ -1,14 +1,20 @@
 const HOUR_MS = 3_600_000;
+const CLEANUP_INTERVAL_MS = 60_000;
+const CHUNK_BATCH_SIZE = 32;
 const UPLOAD_RETENTION_MS = 7 * 24 * HOUR_MS;
 const FORECAST_RETENTION_MS = 24 * HOUR_MS;
 
-/** Deletes abandoned uploads and old forecasts. Any number of processes may run it at once. */
+/** Deletes old forecasts, abandoned uploads and queued chunks. Processes may run it concurrently. */
 export async function deleteExpiredData(store, now) {
   await store.deleteExpiredForecasts(now - FORECAST_RETENTION_MS);
   await store.deleteAbandonedMedia(now - UPLOAD_RETENTION_MS);
+  let deletedCount;
+  do {
+    deletedCount = await store.deleteQueuedChunks(CHUNK_BATCH_SIZE);
+  } while (deletedCount > 0);
 }
 
-/** Runs `deleteExpiredData` now and every hour. Returns the function that stops it. */
+/** Runs `deleteExpiredData` now and every minute. Returns the function that stops it. */
 export function scheduleCleanup(store, log) {
   function runCleanup() {
     deleteExpiredData(store, Date.now()).catch((error) =>
@@ -16,6 +22,6 @@ export function scheduleCleanup(store, log) {
     );
   }
   runCleanup();
-  const intervalId = setInterval(runCleanup, HOUR_MS);
+  const intervalId = setInterval(runCleanup, CLEANUP_INTERVAL_MS);
   return () => clearInterval(intervalId);
 }

@@ -80,6 +80,30 @@ describe("PostgreSQL store", { skip: POSTGRES_SKIP_REASON }, () => {
     assert.ok(!dump.includes(token) && !dump.includes(Buffer.from(token).toString("hex")));
   });
 
+  const listChunkRows = (content) =>
+    suite.schema.queryRows("SELECT FROM chunks WHERE bytes = $1", [Buffer.from(content)]);
+
+  test("a small media's chunks are deleted with it", async () => {
+    const install = createInstall(suite.app);
+    await install.putChunk("photo", 0, "small");
+    await install.deleteMedia("photo");
+    assert.equal((await listChunkRows("small")).length, 0);
+  });
+
+  test("cleanup deletes a large media's chunks, and keeps a new upload under its id", async () => {
+    const install = createInstall(suite.app);
+    for (let index = 0; index < 40; index += 1) await install.putChunk("large", index, "old bytes");
+    await suite.schema.queryRows("UPDATE media SET byte_count = 1e9 WHERE media_id = 'large'");
+    await install.deleteMedia("large");
+    await install.putChunk("large", 0, "new bytes");
+    assert.equal((await listChunkRows("old bytes")).length, 40);
+
+    await deleteExpiredData(suite.store, Date.now());
+    assert.equal((await listChunkRows("old bytes")).length, 0);
+    assert.deepEqual(await suite.schema.queryRows("SELECT FROM deleted_media"), []);
+    assert.equal((await install.getChunk("large", 0)).body, "new bytes");
+  });
+
   test("cleanup deletes abandoned uploads and keeps referenced media", async () => {
     const install = createInstall(suite.app);
     await saveCopy(install, { mediaIds: ["photo"] });

@@ -53,13 +53,30 @@ export function createBackupQueries({ queryRows, queryValue }) {
     getChunk: (tokenHash, { mediaId, chunkIndex }) =>
       queryValue(
         "getChunk",
-        `SELECT bytes AS value FROM chunks
+        `SELECT bytes AS value FROM media JOIN chunks USING (media_key)
          WHERE token_hash = $1 AND media_id = $2 AND chunk_index = $3`,
         [tokenHash, mediaId, chunkIndex],
       ),
 
     deleteMedia: (tokenHash, mediaId) =>
       queryValue("deleteMedia", "SELECT delete_media($1, $2) AS value", [tokenHash, mediaId]),
+
+    /** Deletes one batch of the chunks of deleted media. Resolves to the number deleted. */
+    async deleteQueuedChunks(batchSize) {
+      const rows = await queryRows(
+        "deleteQueuedChunks",
+        `WITH finished AS (
+           DELETE FROM deleted_media
+           WHERE NOT EXISTS (SELECT FROM chunks WHERE media_key = deleted_media.media_key)
+         )
+         DELETE FROM chunks WHERE (media_key, chunk_index) IN (
+           SELECT media_key, chunk_index FROM deleted_media JOIN chunks USING (media_key)
+           LIMIT $1 FOR UPDATE OF chunks SKIP LOCKED
+         ) RETURNING chunk_index`,
+        [batchSize],
+      );
+      return rows.length;
+    },
 
     async deleteAbandonedMedia(cutoffTime) {
       const cutoff = new Date(cutoffTime);
