@@ -32,13 +32,20 @@ export function throwIfRefused({ errorCode, ...details }) {
 
 const SIZE_KEYWORDS = ["maxLength", "maxItems", "maxProperties"];
 
+/** Fastify's message, completed where it does not name the cause. */
+function describeRefusal({ message, statusCode, validation }) {
+  if (statusCode === 415) return "Expected Content-Type: application/json";
+  const propertyName = validation?.[0].params.additionalProperty;
+  return propertyName ? `${message}: ${propertyName}` : message;
+}
+
 function toApiError(error) {
   if (error instanceof ApiError) return error;
   const { message, statusCode, validation } = error;
   if (statusCode === 413 || SIZE_KEYWORDS.includes(validation?.[0].keyword)) {
     return new ApiError("tooLarge", { message });
   }
-  if (statusCode < 500) return new ApiError("invalidRequest", { message });
+  if (statusCode < 500) return new ApiError("invalidRequest", { message: describeRefusal(error) });
   return new ApiError("internal", { cause: error });
 }
 

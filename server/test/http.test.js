@@ -63,6 +63,11 @@ describe("requests", () => {
     assertError(response, 400, "invalidRequest");
   });
 
+  test("the error for an unknown property names it", async () => {
+    const response = await createInstall(app).putBackup({ revison: "" });
+    assert.match(response.json().message, /revison/);
+  });
+
   test("responses cannot be cached", async () => {
     assert.equal((await createInstall(app).getBackup()).headers["cache-control"], "no-store");
   });

@@ -27,8 +27,7 @@ class ForecastStatusError extends Error {
 
 /** Returns a parser that converts the source's timestamps to epoch times on the local clock. */
 function createTimeParser(headers, now) {
-  const sourceTime = Date.parse(headers.get("date")) + Number(headers.get("age")) * 1000;
-  const clockSkewMs = now - sourceTime || 0;
+  const clockSkewMs = now - Date.parse(headers.get("date")) || 0;
   return (timestamp) => Date.parse(timestamp) + clockSkewMs;
 }
 
