@@ -7,6 +7,7 @@ import { getLandmarkAt } from "../../scenes/catalog";
 import { spacing } from "../../src/design";
 import { formatDate } from "../../utils/format";
 import { DayMedia } from "../media";
+import { StepMarker } from "../scene";
 import { Button, Card, RoundButton, Sheet, TextField, Typography } from "../ui";
 import { useNoteEditor } from "./useNoteEditor";
 
@@ -86,6 +87,7 @@ export default function DaySheet({
   return (
     <Sheet title={title} subtitle={subtitle} footer={footer} onClose={onClose}>
       <View style={styles.state}>
+        <StepMarker state={day.state === "pending" ? "today" : day.state} size={32} />
         <Typography tone="textMuted" style={styles.stateText}>
           <Typography variant="action">{DAY_STATE_LABELS[day.state]}.</Typography>{" "}
           {DAY_STATE_DESCRIPTIONS[day.state]}
