@@ -5,13 +5,15 @@ import { selectCurrentChallengeId, selectTimeline } from "../store/media/selecto
 import { buildLocatedClip, createByteSource } from "./mp4Boxes";
 import { createTestRuntime } from "./testRuntime";
 
-function createMediaTools() {
+/** A stand-in for services/mediaTools. */
+export function createMediaTools() {
   const encodeJpeg = (uri, maxEdge) => ({
     uri: `${uri}-${maxEdge}.jpg`,
     width: (maxEdge * 3) / 4,
     height: maxEdge,
   });
   return {
+    captureView: async () => ({ uri: "cache/postcard.png", releaseFile: jest.fn() }),
     deleteTemporaryFile: jest.fn(async () => {}),
     encodeJpegs: jest.fn(async (uri, maxEdges) => maxEdges.map((edge) => encodeJpeg(uri, edge))),
     openTemporaryFile: async () => createByteSource(buildLocatedClip()),

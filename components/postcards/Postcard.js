@@ -1,7 +1,7 @@
-import { LinearGradient } from "expo-linear-gradient";
 import { memo } from "react";
 import { View } from "react-native";
 import { getSceneName } from "../../scenes/catalog";
+import { getPresetSkyState } from "../../scenes/light/skyState";
 import { printColors } from "../../src/design/printColors";
 import { SceneStill } from "../scene";
 import { getPostcardDesign } from "./postcardCopy";
@@ -17,6 +17,10 @@ import PrintText from "./PrintText";
 import Stamp from "./Stamp";
 import StepRuler from "./StepRuler";
 
+// The band at the top of the painting that the lettering or the photos cover.
+const GREETING_HEIGHT = 86;
+const PHOTOS_HEIGHT = 232;
+
 /**
  * Draws the result of `buildPostcard` at `width`. The optional `onPartLoad` and `onPartError`
  * receive "scene", "stamp", "thenItem" or "nowItem".
@@ -26,6 +30,8 @@ function Postcard({ postcard, sceneId, width, onPartLoad, onPartError }) {
   const styles = buildStyles(scale);
   const { greeting, headline, title, line, lighting } = getPostcardDesign(postcard, sceneId);
   const description = [headline, title, line].filter(Boolean).join(". ");
+  const hasPhotos = postcard.template === "thenNow";
+  const skyTextStyle = { color: getPresetSkyState(lighting).palette.textColor };
   const partProps = { scale, onPartLoad, onPartError };
 
   return (
@@ -37,19 +43,20 @@ function Postcard({ postcard, sceneId, width, onPartLoad, onPartError }) {
           lighting={lighting}
           width={PAINTING_WIDTH * scale}
           height={PAINTING_HEIGHT * scale}
+          topInset={(hasPhotos ? PHOTOS_HEIGHT : GREETING_HEIGHT) * scale}
           onReady={() => onPartLoad?.("scene")}
         />
-        {postcard.template === "thenNow" ? (
+        {hasPhotos ? (
           <PostcardPhotos comparison={postcard.comparison} {...partProps} />
         ) : (
-          <LinearGradient colors={printColors.skyShade} style={styles.greeting}>
-            <PrintText font="semibold" size={9 * scale} tone="photoPaper" tracking={0.4}>
+          <View style={styles.greeting}>
+            <PrintText font="semibold" size={9 * scale} style={skyTextStyle} tracking={0.4}>
               {greeting.toUpperCase()}
             </PrintText>
-            <PrintText font="heading" size={46 * scale} tone="photoPaper">
+            <PrintText font="heading" size={46 * scale} style={skyTextStyle}>
               {headline}
             </PrintText>
-          </LinearGradient>
+          </View>
         )}
       </View>
       <View style={styles.caption}>
@@ -91,7 +98,6 @@ function buildStyles(scale) {
     painting: { backgroundColor: printColors.inkMuted, height: PAINTING_HEIGHT * scale },
     greeting: {
       alignItems: "center",
-      paddingBottom: 44 * scale,
       paddingTop: 16 * scale,
       position: "absolute",
       width: "100%",

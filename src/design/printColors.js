@@ -7,6 +7,5 @@ export const printColors = {
   inkMuted: "#65577D",
   amber: "#D9972B",
   leaf: "#4F9463",
-  skyShade: ["rgba(38, 30, 84, 0.5)", "rgba(38, 30, 84, 0)"],
   shadow: "0 12px 28px rgba(58, 42, 16, 0.22), 0 1px 2px rgba(0, 0, 0, 0.2)",
 };
