@@ -43,7 +43,7 @@ export default function AnswerControls({ isListening, onType, onToggleListening,
           />
         ) : (
           <Typography variant="small" tone="textMuted" align="center">
-            Your voice stays on this phone
+            Heard only by this phone
           </Typography>
         )}
       </View>

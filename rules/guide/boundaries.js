@@ -18,15 +18,18 @@ const ACTIVITY_PATTERN = compilePrefix(
   `(${joinPhrases(starts.ACTIVITY_MODIFIERS)} ){0,2}${joinPhrases(starts.ACTIVITIES, starts.VERBLESS_MISSIONS)}`,
 );
 const ADVERBIAL_PATTERN = compileExact(ADVERBIALS);
-const AMOUNT_START_PATTERN = compilePrefix(`${starts.AMOUNT}, ${starts.COUNTED_MISSIONS}`);
+const AMOUNT_START_PATTERN = compilePrefix(
+  `${starts.AMOUNT}, ${starts.COUNTED_MISSIONS}, gallon of`,
+);
 const AMOUNT_PATTERN = compilePhrases(`${starts.AMOUNT}, ${starts.COUNTED_MISSIONS}`);
 const AMOUNT_VERB_PATTERN = compilePrefix(starts.AMOUNT_VERBS);
 const CLAUSE_PATTERN = compilePrefix(
-  `${ACTIONS}, ${starts.NEGATIONS}, ${starts.AMOUNT}, ${starts.COUNT}`,
+  `${ACTIONS}, ${starts.NEGATIONS}, ${starts.AMOUNT}, ${starts.COUNT}, ${starts.COUNTED_MISSIONS}`,
 );
 const COMPOUND_NOUN_PATTERN = compilePrefix(starts.COMPOUND_NOUNS);
 const STANDALONE_AMOUNT_PATTERN = compilePrefix(
-  `${starts.AMOUNT} of, \\S+( k)? (steps|pages), ${starts.AMOUNT} (water|workouts?)`,
+  `${starts.AMOUNT} of, \\S+( k)? (steps|pages|\\w+ ?ups|squats),
+  ${starts.AMOUNT} (water|workouts?|walk|run), ${starts.COUNTED_MISSIONS}`,
 );
 const UNMARKED_START_PATTERN = compilePrefix(`${ACTIONS}, ${INTENTIONS}, (no|dont|never)(?= )`);
 

@@ -13,9 +13,9 @@ const TENS = toValueMap(
 
 // Longer phrases come first.
 const QUANTITY_PHRASES = [
-  [/^(three|3) quarters?( of)?( an?)?(?= |$)/, 0.75],
-  [/^((a|one) )?half( of)?( an?)?(?= |$)/, 0.5],
-  [/^((a|one) )?quarter( of)?( an?)?(?= |$)/, 0.25],
+  [/^(three|3) quarters?(( of)? an?)?(?= |$)/, 0.75],
+  [/^((a|one) )?half(( of)? an?)?(?= |$)/, 0.5],
+  [/^((a|one) )?quarter(( of)? an?)?(?= |$)/, 0.25],
   [/^(a )?couple( of)?(?= |$)/, 2],
   [/^a dozen(?= |$)/, 12],
   [/^a(?= (hundred|thousand)( |$))/, 1],

@@ -29,7 +29,7 @@ const ABBREVIATION_PATTERN = compileExact(connectives.ABBREVIATIONS);
 const UNIT_ABBREVIATION_PATTERN = compileExact(connectives.UNIT_ABBREVIATIONS);
 const OBJECT_LIST_PATTERN = /^(?:(?:[a-z]+ ){1,3}, )*?(?:[a-z]+ ){0,3}?(?:and|or|&) (.+)/;
 
-const LEADING_SYMBOLS_PATTERN = /^[^\p{L}\p{N}]+/u;
+const IGNORED_SYMBOLS_PATTERN = /^[^\p{L}\p{N}]+| \.(?= |$)/gu;
 const QUOTED_PATTERN = /^["“](?!\s)([^"“”]+)(?<!\s)["”]$/;
 
 const BRACKET_DEPTHS = new Map([
@@ -69,11 +69,13 @@ function trimSignOffs(tokens, start, end) {
 
 const isAttached = (tokens, index) => tokens[index]?.start === tokens[index - 1].end;
 
-function isSentenceEnd(tokens, index) {
+function isSentenceEnd({ text, tokens }, index) {
   const previousWord = tokens[index - 1].word;
   if (ABBREVIATION_PATTERN.test(previousWord)) return false;
-  const isAmbiguous = UNIT_ABBREVIATION_PATTERN.test(previousWord) || isAttached(tokens, index + 1);
-  return !isAmbiguous || startsWithMission(readPastLeadIns(tokens, index));
+  if (UNIT_ABBREVIATION_PATTERN.test(previousWord)) {
+    return /[A-Z\d]/.test(text[tokens[index + 1]?.start] ?? "");
+  }
+  return !isAttached(tokens, index + 1) || startsWithMission(readPastLeadIns(tokens, index));
 }
 
 /** Returns whether `tokens[index]` is the "2" of an inline list: "1. run 2. read". */
@@ -96,9 +98,9 @@ function isBoundary({ text, tokens }, start, index) {
   const { word } = tokens[index];
   if (TERMINATOR_PATTERN.test(word)) return true;
 
-  const before = readBackward(tokens, start, index).replace(LEADING_SYMBOLS_PATTERN, "");
+  const before = readBackward(tokens, start, index).replace(IGNORED_SYMBOLS_PATTERN, "");
   const createContext = (following) => ({ before, after: following.split(CLAUSE_END_PATTERN)[0] });
-  if (word.startsWith(".")) return isSentenceEnd(tokens, index);
+  if (word.startsWith(".")) return isSentenceEnd({ text, tokens }, index);
   if (COMMA_PATTERN.test(word)) {
     const following = readPastLeadIns(tokens, index);
     return isCommaBoundary(createContext(following), isObjectList(following));
@@ -109,9 +111,11 @@ function isBoundary({ text, tokens }, start, index) {
 
   const upcoming = readForward(tokens, index);
   if (SEQUENCER_PATTERN.test(upcoming)) return true;
-  return CONJUNCTION_PATTERN.test(upcoming)
-    ? isConjunctionBoundary(createContext(readPastLeadIns(tokens, index)))
-    : isUnmarkedBoundary(createContext(upcoming));
+  if (CONJUNCTION_PATTERN.test(upcoming)) {
+    return isConjunctionBoundary(createContext(readPastLeadIns(tokens, index)));
+  }
+  const startsCompoundWord = /^[a-z]/.test(word) && text[tokens[index].end] === "-";
+  return !startsCompoundWord && isUnmarkedBoundary(createContext(upcoming));
 }
 
 function findMissionEnd(line, start, missionCount) {

@@ -43,14 +43,14 @@ export const TITLES = `(\\S+ ){0,4}(goals|rules|missions|habits|tasks|checklist|
 export const CONJUNCTIONS = "and, &, \\+, plus, also, as well as, but, /, -, –, —";
 
 /** Conjunctions that separate missions whatever follows them. */
-export const SEQUENCERS = `then, after that, and also, finally, lastly, oh and, number \\d,
+export const SEQUENCERS = `then, after that, and also, plus(?= an? | some ), finally, lastly, oh and, number \\d,
   (second|third|fourth|next)(ly)?(?= i[dm]? | ill ), like(?= ${joinPhrases(VERBS)} )(?<!(to|i|you|and|can|just|gonna|wanna) like),
   and ${joinPhrases(INTENTIONS)}`;
 
 /** Words after which a phrase is unfinished, so that no mission can start. */
 export const OPEN_ENDINGS = `a, an, the, my, your, our, his, their, some, any, each, every, no, not, 0,
-  dont, never, cant, wont, didnt, or, nor, and, &, \\+, /, :, -, –, —, x, ×, [£$€], of, to, for, with, without,
-  from, into, at, by, about, than, per, as, like, if, when, while, before, after, until, because,
+  dont, never, cant, wont, didnt, or, nor, but, %, ^no excuses, and, &, \\+, /, :, -, –, —, x, ×, [£$€], of, to, for, with, without,
+  from, into, within, under, self, at, by, about, than, per, as, like, if, when, while, before, after, until, because,
   (?<!(workout|steps|walk|run|miles|check|log) )in, (?<!(sunscreen|put it) )on, i, we, you, they, who, that,
   which, can, will, would, could, should, must, ill, id, just, only, really, always, either, also,
   actually, maybe, at least, very, (help|helps|let|lets|make|makes) (me|them|him|her|myself),
@@ -60,7 +60,8 @@ export const OPEN_ENDINGS = `a, an, the, my, your, our, his, their, some, any, e
 /** Endings after which a word of NOUN_VERBS is a noun: "a long | walk", "piano | practice". */
 export const NOUN_MODIFIERS = `long, short, quick, brisk, easy, gentle, light, an? hard, slow, good, little,
   proper, full, deep, cold, hot, warm, ice, lemon, plain, sparkling, more, less, enough, outdoor, indoor,
-  power, bike, (?<!the |my )dog, meal, diet, eating, training, nutrition, gratitude, food, bullet, dream, bible,
+  power, bike, (?<!the |my )dog, meal, diet, eating, training, nutrition, gratitude, exercise(?<=the exercise), school(?<=the school), dogs, cats,
+  cold water, (?<!fast |junk |fried )food, bullet, dream, bible,
   phone, video, cardio, strength, body, core, breath, weight, trail, nature, fiction, help, comic,
   development, improvement, audio, gym(?<!the gym), drink, drinking, ^(morning|evening|daily|home),
   (a|an|my|1|of) (morning|evening|afternoon|lunchtime|daily|nightly|home),
@@ -87,5 +88,5 @@ export const PREPARATIONS = `sit( down| still| quietly)?, lie down, go( out| out
 /** Words whose full stop does not end a sentence. */
 export const ABBREVIATIONS = "dr, mr, mrs, ms, st, vs, approx, fl, incl";
 
-/** Words whose full stop ends a sentence only if a mission follows. */
+/** Words whose full stop ends a sentence only before a capital letter or a digit. */
 export const UNIT_ABBREVIATIONS = "oz, mins?, hrs?, secs?, gal, mi, pgs?, pp, max, etc";

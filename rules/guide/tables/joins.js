@@ -91,6 +91,9 @@ export const CONJUNCTION_JOINS = [
     before: "(my|the|an?) morning(?<!in the morning)",
     after: "evening",
   },
+  { example: "a litre| and a half of water", before: UNIT, after: `0\\.\\d+(?! ${UNIT}( |$))` },
+  { example: "strength| and conditioning", before: "strength", after: "conditioning" },
+  { example: "nothing| but water", before: "nothing", after: ANYTHING },
   { example: "brush| and floss", before: "brush", after: "floss" },
   { example: "log what I eat| and drink", before: "food, i [a-z]+", after: "drink$, spend$" },
   { example: "rest| and relax", before: "rest, warm up", after: "relax, recover, cool down" },
@@ -98,7 +101,7 @@ export const CONJUNCTION_JOINS = [
   { example: "drink only tea| and water", before: "tea, coffee, milk", after: "water$" },
   {
     example: "30 minutes of yoga| and stretching",
-    before: `(of|do|some|${MINUTES}) ([a-z]+ )?${joinPhrases(ACTIVITIES)}, ^strength`,
+    before: `(of|do|some|${MINUTES}) ([a-z]+ )?${joinPhrases(ACTIVITIES)}`,
     after: `${WITHOUT_AMOUNT}(?!${VERB}( (?!ups)|$))${joinPhrases(ACTIVITIES)}`,
   },
 ];
@@ -106,6 +109,13 @@ export const CONJUNCTION_JOINS = [
 /** Apply where neither punctuation nor a conjunction marks the boundary. */
 export const UNMARKED_JOINS = [
   { example: "go for a| run", before: OPEN_ENDINGS, after: ANYTHING },
+  {
+    example: "never skip my 45 minute| workout",
+    before: `(?<!(run|walk|swim|cycle|jog|for) )\\S*\\d (minute|min|hour|hr|m|mile|km?)( \\d+)?`,
+    after: "walk, run, ride, swim, jog, hike, row, workout, stretch",
+  },
+  { example: "by noon drink| 2 litres", before: "(?<!an? )(drink|read)", after: AMOUNT },
+  { example: "7+ hours| sleep", before: HOURS, after: "sleep$" },
   { example: "a long| walk", before: NOUN_MODIFIERS, after: NOUN_VERBS },
   {
     example: "read a personal finance| book",
@@ -114,7 +124,7 @@ export const UNMARKED_JOINS = [
   },
   {
     example: "a 30 minute| walk",
-    before: `(^|(an?|\\d|x|do|take|get|drink|go for|go on) )${AMOUNT}(?<!steps|pages|ups|squats|words)`,
+    before: `(^|(an?|\\d|x|do|take|get|drink|go for|go on) )${AMOUNT}(?<!steps|pages|ups|squats|words)( and 0\\.5)?`,
     after: `${NOUN_VERBS}, ${VERBLESS_MISSIONS}, read$, tidy, clean`,
   },
   {

@@ -27,7 +27,7 @@ export const FOODS = `foods?, meals?, snacks?, sugars?, sugary, sweets, sweetene
   greens, salads?, apples?, bananas?, oranges?, (water)?melon, [a-z]*berries, carrots?, broccoli, spinach, kale, avocados?, lentils, tofu, smoothies?, juices?, sodas?, colas?, coke,
   (fizzy|soft|energy|sweet) drinks?, coffees?, caffeine, lattes?, tea, alcohol(ic)?, booze, beers?,
   wine, starbucks, kfc, lollies, sarnies, butter, flour, seed oils?, bacon, cereals?, soup, sandwich(es)?,
-  cider, vodka, gin, whiske?y, prosecco, lemonade, red bull, espressos?, milkshakes?, pepsi, dr pepper, nachos, tacos?,
+  cider, lager, ales?, rum, tequila, champagne, vodka, gin, whiske?y, prosecco, lemonade, red bull, espressos?, milkshakes?, pepsi, dr pepper, nachos, tacos?,
   muffins?, brownies?, cupcakes?, croissants?, bagels?, pancakes?, waffles?, pies?, popcorn, haribo,
   gummies, kebabs?, hot dogs?, noodles, potato(es)?, sausages?, steak, syrup, honey, sauces?, liquor, spirits, cocktails?`;
 
@@ -50,7 +50,7 @@ export const KIND_KEYWORDS = {
   photo: `photos?, photograph(s|y)?, pictures?(?! my| yourself), pics?, selfies?, snapshots?, (gym|workout|body|fitness) (selfie|photo|pic),
     (progress|body|mirror) (videos?|shots?|clips?|snaps?), (film|video|capture|document) (myself|my progress), video (diary|journal),
     (record|film|take|shoot|make|capture) (\\S+ ){0,4}(video|clip|vlog|time ?lapse), 📸, 📷, 🤳`,
-  reading: `(re)?read(s|ing)?, audio ?books?, audible, kindle, e ?books?, non ?fiction, bible,
+  reading: `(re)?read(s|ing)?, audio ?books?, audible, kindle, e ?books?, paperbacks?, hardbacks?, non ?fiction, bible,
     scriptures?, quran, koran, torah, psalms?, newspapers?, bedtime stor(y|ies), 📖, 📚`,
   diet: `${FOODS}, diet(ing)?, eat(s|ing)?, snacking, nutrition, calories?, k?cals?, macros?,
     deficit, keto, paleo, vegan, vegetarian, pescatarian, carnivore, plant based, meatless, whole 30,
@@ -61,10 +61,11 @@ export const KIND_KEYWORDS = {
     no (pop|seconds|sweet \\w+|ordering in|delivery), (second|extra) helpings?, kitchen close[sd], 5 a day,
     (over|binge )eat(ing)?, grazing, (\\d|an?) (treat|drinks), ^fast, restaurants?, dining out, vending machines?, drive (thru|through)`,
   // Phrases in which another kind's keyword has a different meaning.
-  other: `(?<!(of|drink|more|\\d \\S+) )water(ing)? (the|my|our|all the|all my), water (house ?)?(plants?|garden|flowers|lawn),
+  other: `(?<!(of|drink|more|\\d \\S+) )water(ing)? (the|my|our|all the|all my),
+    ^water (\\w+ )?(tomatoes|herbs|roses|seedlings|plants|trees|allotment), water (house ?)?(plants?|garden|flowers|lawn),
     (cold|ice|hot) water (showers?|face|plunge|dip|therapy|bath|immersion), (dogs?|cats?|pets?) water,
     (save|waste less|use less) water, water bill, feed ${DETERMINER}, wash my face,
-    run ${DETERMINER} (\\w+ )?(load|bath|dishwasher|washing|laundry|errand|business|meeting|tests?|vacuum|hoover|backup|numbers|reports?|script|shop|scan|wash|campaign|blog),
+    run ${DETERMINER} (\\w+ )?(load|bath|dishwasher|washing|laundry|errand|business|meeting|tests?|vacuum|hoover|backup|numbers|reports?|script|shop|scan|wash|campaign|blog|payroll),
     run (errands|through|payroll), running late, walk (through|away), work out (how|what|why),
     work out ${DETERMINER} (?!moment|legs|arms|abs|core|body|upper|lower|day|\\d|hour|little|bit)[a-z]+,
     ^(clean|tidy|wash|fix|repair|empty|sell|declutter|organi[sz]e|book) ${DETERMINER}, bird bath,

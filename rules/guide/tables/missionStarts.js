@@ -16,7 +16,7 @@ export const VERBS = `abstain, add, aim, answer, apply, arrive, ask, attend, avo
   snap, solve, sort, speak, spend, stand, start, stay, stick, stop, swap, sweep, switch, take, talk,
   teach, tell, thank, tidy, track, try, turn, unplug, update, use, vacuum, visit, visuali[sz]e,
   volunteer, wake, wash, watch, wear, weigh, wind, wipe, write,
-  achieve, allow, begin, burn, carry, change, charge, chat, collect, commit(?= to), contact, cuddle, decrease,
+  achieve, allow, begin, burn, carry, change, charge, chat, collect, contact, cuddle, decrease,
   drive, drop, dust, earn, explore, greet, grow, hang, improve, increase, invest, iron, join, jot,
   measure, mop, note(?= \\d| down| my), notice, prioriti[sz]e, push(?! ups?), recycle, remove,
   repeat, replace, resist, sell, share, shave, sip, soak, submit, tackle, think(?= of| about), unload,
@@ -52,10 +52,10 @@ const HEDGE = "((at least|about|around|only|max|under|like) )?";
 
 export const AMOUNT = `${HEDGE}((an? )?${NUMBER}( k)?|an?) (${UNIT}|k)`;
 export const COUNT = `${HEDGE}([£$€] )?${NUMBER} [a-z]+`;
-export const COUNTED_MISSIONS = "\\d (workouts|walks|meals), (?<![a\\d] )(gallon|lit(re|er)) of";
+export const COUNTED_MISSIONS = "\\d (\\d+ min(ute)? )?(workouts|walks|meals)";
 
 /** Openings of a mission that are still waiting for their amount: "get through| ten pages". */
-export const AMOUNT_VERBS = `read, walk, write, drink, get (in|through|up to), aim, (fit|squeeze|put) in,
+export const AMOUNT_VERBS = `(read|walk|write|drink)(?! (the|an?|my|more|in) ), get (in|through|up to), aim, (fit|squeeze|put) in,
   (?!(meditate|floss|journal|stretch|pray|gym|yoga)$)[a-z]+$`;
 
 /** Nouns that usually end a phrase, so that a verb after them starts a new mission. */

@@ -59,11 +59,11 @@ export const NAMED_DAYS = [
 export const ORDINALS = `second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth
   thirteenth fourteenth fifteenth`.split(/\s+/);
 
-export const EXCEPTION_MARKERS = `except( for)?, but not, apart from, other than, excluding, besides,
+export const EXCEPTION_MARKERS = `except( for)?, but not, apart from, other than, excluding, besides, bar, save for, aside from,
   (?<=day |daily )but(?! only| just), minus, (but )?skip(ping)?(?! (the )?(photo|pic|it|that))`;
 
 export const REFUSALS = `no(?! idea| opinion| clue| preference| problem), nope, nah, none, never, skip, pass,
-  without, rather not, not (really|for me|interested|now|this time|at all|bothered|necessary|needed|keen|taking|doing),
+  without, (rather|sooner) not, not (really|for me|interested|now|this time|at all|bothered|necessary|needed|keen|taking|doing),
   (dont|do not|wont) (really )?(want|need|like|do|take|bother|think so|be taking), im (good|fine|ok|okay),
   leave (it|that|them|the \\w+) out, forget (it|the), (absolutely|definitely|probably|prefer) not, arent (for me|my thing), hate, 0`;
 
