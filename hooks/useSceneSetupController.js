@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import { useDispatch, useSelector } from "react-redux";
-import { TITLE_ERROR_MESSAGES } from "../rules/challenge/validationMessages";
 import { validateTitle } from "../rules/challenge/title";
+import { TITLE_ERROR_MESSAGES } from "../rules/challenge/validationMessages";
 import { draftChanged, selectDraft } from "../store/draft/draftSlice";
 import { beginChallenge } from "../store/journey/challengeThunks";
 import { toastShown } from "../store/toast/toastSlice";
-import { navigateBack, navigateToToday } from "./navigation";
+import { navigateBack } from "./navigation";
 import { useAsyncAction } from "./useAsyncAction";
 
 export function useSceneSetupController() {
@@ -19,7 +19,8 @@ export function useSceneSetupController() {
       router.dismissTo("/setup/guide");
       return;
     }
-    if (await dispatch(beginChallenge({ ...draft, title: draft.title.trim() }))) navigateToToday();
+    // The root layout's guard removes the set-up screens once the challenge is active.
+    await dispatch(beginChallenge({ ...draft, title: draft.title.trim() }));
   });
 
   return {

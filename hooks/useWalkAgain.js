@@ -10,6 +10,8 @@ export function useWalkAgain() {
     const ongoingMissions = missions.filter(({ activeUntil }) => activeUntil === null);
     dispatch(presetApplied({ missions: ongoingMissions, photoSchedule }));
     dispatch(draftChanged({ graceAllowance, policy, sceneId }));
+    // Set-up returns to the screen beneath it, which must be Today.
+    if (router.canDismiss()) router.dismissTo("/");
     router.push("/setup/guide");
   };
 }

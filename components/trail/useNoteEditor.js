@@ -1,22 +1,19 @@
 import { useState } from "react";
-import { countCharacters, MAX_NOTE_LENGTH } from "../../rules/limits";
+import { getNoteError } from "../../rules/challenge/notes";
 
 /** `text` is null while the note is not being edited. */
 export function useNoteEditor({ note, onSaveNote }) {
   const [text, setText] = useState(null);
-  const excessCount = countCharacters(text ?? "") - MAX_NOTE_LENGTH;
+  const error = getNoteError(text ?? "");
 
   async function saveText() {
-    if (excessCount > 0) return;
+    if (error) return;
     if (text === note || (await onSaveNote(text.trim()))) setText(null);
   }
 
   return {
     text,
-    error:
-      excessCount > 0
-        ? `A note can have up to ${MAX_NOTE_LENGTH} characters. This one is ${excessCount} over.`
-        : null,
+    error,
     changeText: setText,
     startEditing: () => setText(note),
     discardText: () => setText(null),

@@ -1,11 +1,16 @@
 import { Tabs } from "expo-router/js-tabs";
-import { TabBar } from "../../../components/frame";
+import { TabBar, TabScene } from "../../../components/frame";
 
 const renderTabBar = (props) => <TabBar {...props} />;
+const renderTabScene = ({ children }) => <TabScene>{children}</TabScene>;
 
 export default function TabsLayout() {
   return (
-    <Tabs tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tabs
+      tabBar={renderTabBar}
+      screenLayout={renderTabScene}
+      screenOptions={{ headerShown: false }}
+    >
       <Tabs.Screen name="index" />
     </Tabs>
   );

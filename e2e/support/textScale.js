@@ -1,0 +1,35 @@
+/** Runs in the page. Doubles the size of all text, as a phone's largest text setting does. */
+export function doubleTextSize() {
+  const elements = [...document.querySelectorAll("[dir], [dir] span, input, textarea")].filter(
+    (element) => !element.dataset.isScaled && !element.closest('[role="img"]'),
+  );
+  const sizes = elements.map((element) => {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    return [parseFloat(fontSize), parseFloat(lineHeight)];
+  });
+  elements.forEach((element, index) => {
+    const [fontSize, lineHeight] = sizes[index];
+    element.dataset.isScaled = "true";
+    element.style.fontSize = `${2 * fontSize}px`;
+    if (lineHeight) element.style.lineHeight = `${2 * lineHeight}px`;
+  });
+}
+
+/** Runs in the page. Lists the visible text that extends past the left or right of the window. */
+export function listOverflowingText() {
+  function isInHorizontalScroller(element) {
+    if (element === null) return false;
+    return (
+      getComputedStyle(element).overflowX === "auto" ||
+      isInHorizontalScroller(element.parentElement)
+    );
+  }
+
+  return [...document.querySelectorAll("[dir]")]
+    .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'))
+    .filter((element) => {
+      const { left, right } = element.getBoundingClientRect();
+      return (left < -1 || right > innerWidth + 1) && !isInHorizontalScroller(element);
+    })
+    .map((element) => element.textContent);
+}
