@@ -1,4 +1,6 @@
 import { hkdfSync } from "node:crypto";
+import { inflateRawSync } from "node:zlib";
+import { nodeCipher } from "../test/backupServices";
 import { POSTGRES_SKIP_REASON } from "../test/scratchSchema.cjs";
 import { startPostgresServer } from "../test/serverProcess.cjs";
 import {
@@ -17,6 +19,24 @@ import { expect, expectNoAxeViolations, test } from "./support/fixtures";
 import { BACKEND_URL, DEV_URL } from "./support/ports";
 
 const SERVER_NAME = POSTGRES_SKIP_REASON ? "the stand-in (DATABASE_URL is not set)" : "PostgreSQL";
+
+/** Follows docs/encryption.md, independently of the app's code. */
+async function deriveKeys(recoveryCode) {
+  const { base32crockford } = await import("@scure/base");
+  const secret = base32crockford.decode(recoveryCode.replace(/\s/g, "")).slice(0, 16);
+  const deriveBytes = (info) => Buffer.from(hkdfSync("sha256", secret, "", info, 32));
+  return {
+    secret,
+    key: deriveBytes("cairnlight/1/encryption"),
+    token: deriveBytes("cairnlight/1/token"),
+  };
+}
+
+async function fetchCopy(backendUrl, token) {
+  const headers = { authorization: `Bearer ${token.toString("hex")}` };
+  const response = await fetch(`${backendUrl}/backup/snapshot`, { headers });
+  return response.json();
+}
 
 test.describe(`cloud copy on ${SERVER_NAME}`, () => {
   let server;
@@ -130,13 +150,23 @@ test.describe(`cloud copy on ${SERVER_NAME}`, () => {
     await expect(page.getByText(/There’s no cloud copy for this code/)).toBeVisible();
   });
 
+  test("the snapshot, decrypted as documented, holds no health value", async () => {
+    const { key, token } = await deriveKeys(recoveryCode);
+    const { snapshot } = await fetchCopy(backendUrl, token);
+    const compressedBytes = await nodeCipher.decryptBytes({
+      key,
+      ciphertext: Buffer.from(snapshot, "base64"),
+      additionalData: Buffer.from("cairnlight/1/snapshot"),
+    });
+    const json = inflateRawSync(compressedBytes).toString();
+    expect(json).toContain("Read ten pages");
+    expect(json).not.toMatch(/41\.4375|health-sample-id|"health"/);
+  });
+
   test("a database dump holds no mission text, title, picture, health value or token", async () => {
     test.skip(Boolean(POSTGRES_SKIP_REASON), String(POSTGRES_SKIP_REASON));
-    const { base32crockford } = await import("@scure/base");
-    const secret = base32crockford.decode(recoveryCode.replace(/\s/g, "")).slice(0, 16);
-    const token = Buffer.from(hkdfSync("sha256", secret, "", "cairnlight/1/token", 32));
-    const headers = { authorization: `Bearer ${token.toString("hex")}` };
-    const { revision } = await (await fetch(`${backendUrl}/backup`, { headers })).json();
+    const { key, secret, token } = await deriveKeys(recoveryCode);
+    const { snapshot } = await fetchCopy(backendUrl, token);
 
     const dump = await server.dumpDatabase();
     const decodedDump = Buffer.concat([
@@ -147,9 +177,9 @@ test.describe(`cloud copy on ${SERVER_NAME}`, () => {
     const pictureSamples = Object.values(BYTES_BY_PATH).map((bytes) => bytes.subarray(5000, 5032));
     const texts = [TITLE, "Read ten pages", "first.png", "41.4375", "health-sample-id"];
 
-    expect(dump).toContain(revision);
+    expect(dump).toContain(snapshot);
     expect(dump.length).toBeGreaterThan(Buffer.concat(Object.values(BYTES_BY_PATH)).length);
-    const privateValues = [...texts, ...pictureSamples, secret, token];
+    const privateValues = [...texts, ...pictureSamples, key, secret, token];
     expect(privateValues.filter((value) => decodedDump.includes(value))).toEqual([]);
   });
 });

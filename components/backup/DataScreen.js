@@ -33,12 +33,12 @@ export default function DataScreen() {
         <ListRow
           icon={FileArchive}
           label="Export my journey"
-          {...getRowProps(exportTask, "Every challenge, photo and clip in one file", "Packing")}
+          {...getRowProps(exportTask, "One file, with photos and clips", "Packing")}
         />
         <ListRow
           icon={FileSpreadsheet}
           label="Export days as CSV"
-          {...getRowProps(csvTask, "Each day and mission, for a spreadsheet", "Writing")}
+          {...getRowProps(csvTask, "For a spreadsheet", "Writing")}
         />
       </ListGroup>
       {exportErrorMessage ? <Notice message={exportErrorMessage} /> : null}
@@ -46,7 +46,7 @@ export default function DataScreen() {
         <ListRow
           icon={FileInput}
           label="Import a file"
-          {...getRowProps(pickTask, "You’ll see a preview before anything changes", "Reading")}
+          {...getRowProps(pickTask, "You’ll see a preview first", "Reading")}
         />
       </ListGroup>
       {pickTask.errorMessage ? <Notice message={pickTask.errorMessage} /> : null}

@@ -3,11 +3,13 @@ import { CHALLENGE_LENGTH_DAYS } from "../../rules/limits";
 import { formatDate } from "../../utils/format";
 import { Typography } from "../ui";
 
+const SAVED_ON_PATTERN = "'saved' d MMM yyyy".replaceAll(" ", "\u00A0");
+
 export function describeJourney({ title, dayIndex, savedOn }) {
   const dayText = `Day ${dayIndex} of ${CHALLENGE_LENGTH_DAYS}`;
   return {
     name: title ?? "Your journey",
-    detail: savedOn ? `${dayText} · saved ${formatDate(savedOn, "d MMM yyyy")}` : dayText,
+    detail: savedOn ? `${dayText} · ${formatDate(savedOn, SAVED_ON_PATTERN)}` : dayText,
   };
 }
 

@@ -3,9 +3,10 @@ import { StyleSheet } from "react-native";
 import { fontFamilies, spacing } from "../../src/design";
 import { Button, Card, Sheet, Typography } from "../ui";
 
+/** Two lines of four groups. A line that is too wide wraps between its pairs. */
 function splitIntoLines(recoveryCode) {
-  const groups = recoveryCode.split("-");
-  return `${groups.slice(0, 4).join(" ")}\n${groups.slice(4).join(" ")}`;
+  const pairs = recoveryCode.match(/\w+-\w+/g).map((pair) => pair.replace("-", "\u00A0"));
+  return `${pairs[0]} ${pairs[1]}\n${pairs[2]} ${pairs[3]}`;
 }
 
 export default function ShowCodeSheet({ recoveryCode, onCopy, onClose }) {

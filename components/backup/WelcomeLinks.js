@@ -3,6 +3,7 @@ import KeyRound from "lucide-react-native/icons/key-round";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useImportFile } from "../../hooks/backup/useImportFile";
+import { spacing } from "../../src/design";
 import { Button, Notice } from "../ui";
 import EnterCodeSheet from "./EnterCodeSheet";
 import ImportPreviewSheet from "./ImportPreviewSheet";
@@ -20,6 +21,7 @@ export default function WelcomeLinks() {
           icon={KeyRound}
           variant="plain"
           isCompact
+          style={styles.link}
           onPress={() => setIsEnteringCode(true)}
         />
         <Button
@@ -27,6 +29,7 @@ export default function WelcomeLinks() {
           icon={FileInput}
           variant="plain"
           isCompact
+          style={styles.link}
           isBusy={pickTask.isRunning}
           onPress={pickTask.runTask}
         />
@@ -38,5 +41,6 @@ export default function WelcomeLinks() {
 }
 
 const styles = StyleSheet.create({
-  links: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
+  links: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-evenly" },
+  link: { paddingHorizontal: spacing.sm },
 });

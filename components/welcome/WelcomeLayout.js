@@ -1,23 +1,44 @@
+import { useIsFocused } from "expo-router";
+import { StatusBar } from "expo-status-bar";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useThemedStyles } from "../../context/AppearanceContext";
 import { useFrameSize } from "../../hooks/useFrameSize";
+import { buildTrail } from "../../rules/challenge/trail";
 import { darkColors, layout, radii, spacing } from "../../src/design";
 import { SceneStill } from "../scene";
 import { Typography } from "../ui";
+
+const DAY_ONE_TRAIL = buildTrail([{ run: 0, dayIndex: 1, state: "pending" }]);
+const TITLE_OFFSET_RATIO = 0.11;
 
 /** The painting and wordmark, with `children` and `footer` in a panel at the bottom. */
 export default function WelcomeLayout({ footer, children }) {
   const { width, height } = useFrameSize();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const styles = useThemedStyles(buildStyles);
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.page}>
+      {isFocused ? <StatusBar style="light" /> : null}
       <View style={StyleSheet.absoluteFill}>
-        <SceneStill sceneId="summit" lighting="dusk" width={width} height={height} />
+        <SceneStill
+          sceneId="summit"
+          lighting="dusk"
+          trail={DAY_ONE_TRAIL}
+          width={width}
+          height={height}
+        />
       </View>
-      <View style={{ paddingTop: insets.top + 2 * spacing.xxxl }}>
-        <Typography variant="hero" level={1} align="center" style={styles.ink}>
+      <View style={{ paddingTop: Math.max(insets.top + spacing.xxl, height * TITLE_OFFSET_RATIO) }}>
+        <Typography
+          variant="hero"
+          adjustsFontSizeToFit
+          numberOfLines={1}
+          level={1}
+          align="center"
+          style={styles.ink}
+        >
           Cairnlight
         </Typography>
         <Typography variant="quote" align="center" style={styles.ink}>
