@@ -133,6 +133,8 @@ test.describe(`cloud copy on ${SERVER_NAME}`, () => {
     for (const name of ["Classic five", "Next", "Continue with Grace", "Begin"]) {
       await device.pressButton(name);
     }
+    await expect(device.getHeading("Day 1 of 75")).toBeVisible();
+    await device.reloadApp();
     await openSettingsRow(device, "Cloud copy");
     await expect(device.getButton(new RegExp(`^Restore “${TITLE}”. Day 20`))).toBeVisible();
   });

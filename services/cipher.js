@@ -19,6 +19,9 @@ export const cipher = {
 
   async decryptBytes({ key, ciphertext, additionalData }) {
     const aesKey = await AESEncryptionKey.import(key);
-    return aesDecryptAsync(AESSealedData.fromCombined(ciphertext), aesKey, { additionalData });
+    const sealedData = AESSealedData.fromCombined(ciphertext);
+    const bytes = await aesDecryptAsync(sealedData, aesKey, { additionalData });
+    // Android returns a buffer of Cipher.getOutputSize bytes, which is only an upper bound.
+    return bytes.slice(0, ciphertext.length - sealedData.ivSize - sealedData.tagSize);
   },
 };

@@ -22,7 +22,7 @@ export default function ShowCodeSheet({ recoveryCode, onCopy, onClose }) {
         <Typography
           testID="recovery-code"
           selectable
-          variant="heading"
+          variant="quote"
           align="center"
           style={styles.code}
         >

@@ -4,12 +4,10 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useThemedStyles } from "../../context/AppearanceContext";
 import { useFrameSize } from "../../hooks/useFrameSize";
-import { buildTrail } from "../../rules/challenge/trail";
 import { darkColors, layout, radii, spacing } from "../../src/design";
 import { SceneStill } from "../scene";
 import { Typography } from "../ui";
 
-const DAY_ONE_TRAIL = buildTrail([{ run: 0, dayIndex: 1, state: "pending" }]);
 const TITLE_OFFSET_RATIO = 0.11;
 
 /** The painting and wordmark, with `children` and `footer` in a panel at the bottom. */
@@ -22,13 +20,7 @@ export default function WelcomeLayout({ footer, children }) {
     <ScrollView bounces={false} contentContainerStyle={styles.page}>
       {isFocused ? <StatusBar style="light" /> : null}
       <View style={StyleSheet.absoluteFill}>
-        <SceneStill
-          sceneId="summit"
-          lighting="dusk"
-          trail={DAY_ONE_TRAIL}
-          width={width}
-          height={height}
-        />
+        <SceneStill sceneId="summit" lighting="dusk" width={width} height={height} />
       </View>
       <View style={{ paddingTop: Math.max(insets.top + spacing.xxl, height * TITLE_OFFSET_RATIO) }}>
         <Typography
