@@ -1,10 +1,9 @@
 import { Platform } from "react-native";
+import { captureRef, releaseCapture } from "react-native-view-shot";
 
-/** Renders `view` to a temporary PNG at the device's pixel ratio. Resolves to { uri, releaseFile }. */
+/** Renders `view` to a temporary PNG at the screen's density. Resolves to { uri, releaseFile }. */
 export async function captureView(view) {
-  const { captureRef, releaseCapture } = await import("react-native-view-shot");
-  const result = Platform.OS === "web" ? "data-uri" : "tmpfile";
-  const location = await captureRef(view, { format: "png", result });
+  const location = await captureRef(view, { format: "png", result: "tmpfile" });
   return {
     // On iOS, `location` is a bare path.
     uri: Platform.OS === "ios" ? `file://${location}` : location,
