@@ -3,6 +3,7 @@ import { useStore } from "react-redux";
 import { useServices } from "../context/ServicesContext";
 import { refreshApp } from "../shell/lifecycle";
 import { selectTrace } from "../store/journey/selectors";
+import { changeLocation } from "../store/sky/skyThunks";
 import { getDevSetting, setDevSetting } from "./devSettings";
 import { setClock } from "./movableClock";
 import { loadSampleJourney } from "./sampleJourneys";
@@ -21,6 +22,8 @@ export function useTestApi() {
       addSampleMedia: (itemCount) => store.dispatch(addSampleMedia(itemCount)),
       getTrace: () => selectTrace(store.getState()),
       loadJourney: (options) => store.dispatch(loadSampleJourney(options)),
+      setCity: (manualCity) =>
+        store.dispatch(changeLocation({ locationMode: "manual", manualCity })),
       async setClock(localDateTime) {
         await setClock(new Date(localDateTime));
         await refreshApp({ services, store });

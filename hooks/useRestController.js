@@ -5,7 +5,7 @@ import { endRest, planRest } from "../store/journey/restThunks";
 import { selectDateMarks, selectDays, selectIsChallengeActive } from "../store/journey/selectors";
 import { toastShown } from "../store/toast/toastSlice";
 import { useCloseScreen } from "./navigation";
-import { useCurrentMinute } from "./useSky";
+import { useCurrentMinute } from "./useCurrentMinute";
 
 export function useRestController() {
   const dispatch = useDispatch();

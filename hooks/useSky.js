@@ -1,26 +1,8 @@
 import { getLocales } from "expo-localization";
-import { useCallback, useMemo, useSyncExternalStore } from "react";
-import { AppState } from "react-native";
+import { useMemo } from "react";
 import { useSelector } from "react-redux";
-import { useServices } from "../context/ServicesContext";
 import { selectLocation, selectSkySettings, selectWeather } from "../store/sky/skySlice";
-
-/** The current time in epoch milliseconds, rounded down to the minute. */
-export function useCurrentMinute() {
-  const { clock } = useServices();
-  const subscribe = useCallback(
-    (listener) => {
-      const unsubscribeFromClock = clock.subscribe(listener);
-      const appStateSubscription = AppState.addEventListener("change", listener);
-      return () => {
-        unsubscribeFromClock();
-        appStateSubscription.remove();
-      };
-    },
-    [clock],
-  );
-  return useSyncExternalStore(subscribe, () => clock.now().setUTCSeconds(0, 0));
-}
+import { useCurrentMinute } from "./useCurrentMinute";
 
 /** The `sky` prop of the scene components. */
 export function useSky() {

@@ -15,6 +15,7 @@ import { useInvitation } from "./useInvitation";
 import { useMissDialog } from "./useMissDialog";
 import { usePaywallPrompt } from "./usePaywallPrompt";
 import { useSky } from "./useSky";
+import { useTimeZoneReload } from "./useTimeZoneReload";
 
 // Long enough for the walker's last step to play before the finish screen covers it.
 const FINISH_DELAY_MS = 1400;
@@ -40,6 +41,8 @@ export function useTodayController() {
   const canPrompt = isFocused && missDialog === null;
   const isFinishDue = canPrompt && status === "completed" && !isFinishShown;
 
+  // Today holds no unsaved note or photo that a reload could discard.
+  useTimeZoneReload(isFocused);
   usePaywallPrompt(date, canPrompt && waitingReason === "locked");
 
   useEffect(() => {

@@ -15,6 +15,7 @@ import { sharing } from "../services/sharing";
 import { speechRecognition } from "../services/speechRecognition";
 import { speechSynthesis } from "../services/speechSynthesis";
 import { openSystemSettings } from "../services/systemSettings";
+import { createTimeZoneMonitor } from "../services/timeZone";
 import { openConnection } from "../storage/connection";
 import { mediaFiles } from "../storage/mediaFiles";
 import { widgetHost } from "../widgets/widgetHost";
@@ -44,6 +45,7 @@ export function createDeviceServices() {
     sharing,
     speechRecognition,
     speechSynthesis,
+    timeZoneMonitor: createTimeZoneMonitor(),
     widgetHost,
   };
 }

@@ -22,5 +22,6 @@ export async function openDatabase(connection) {
   return {
     read: (task) => enqueueTask(() => task(connection)),
     write: (task) => enqueueTask(() => runTransaction(task)),
+    waitForIdle: () => enqueueTask(() => {}),
   };
 }

@@ -29,7 +29,7 @@ export default class AppDriver {
   async reloadApp() {
     await this.page.evaluate(async () => {
       const { services, store } = globalThis.cairnlightDev;
-      await services.database.read(() => {});
+      await services.database.waitForIdle();
       await store.persistor.flush();
     });
     await this.page.reload();

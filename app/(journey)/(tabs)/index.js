@@ -25,6 +25,7 @@ export default function TodayScreen() {
   } = useTodayController();
   return (
     <TodayLayout {...scene}>
+      <BackupConflictNotice />
       {isActive ? null : <Recap />}
       {waitingReason ? <WaitingNotice reason={waitingReason} /> : null}
       {hasChecklist ? <TodayMissions date={date} /> : null}
@@ -33,7 +34,6 @@ export default function TodayScreen() {
       {hasChecklist ? (
         <TodayExtras day={day} trialDaysLeft={trialDaysLeft} invitation={invitation} />
       ) : null}
-      <BackupConflictNotice />
       {missDialog ? <MissDialog {...missDialog} /> : null}
     </TodayLayout>
   );

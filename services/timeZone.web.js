@@ -1,0 +1,4 @@
+/** Not required: a browser's Date follows a change of zone. */
+export function createTimeZoneMonitor() {
+  return null;
+}
