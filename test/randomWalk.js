@@ -2,6 +2,7 @@ import { CLASSIC_PRESET } from "../constants/presets";
 import { POLICIES } from "../rules/challenge/traceJourney";
 import { addDays } from "../rules/dates";
 import { purchaseProduct, refreshEntitlement } from "../store/access/accessThunks";
+import { selectBackupStatus, selectHasBackupConflict } from "../store/backup/selectors";
 import { selectDraft } from "../store/draft/draftSlice";
 import { logAmount } from "../store/journey/amountThunks";
 import { beginChallenge } from "../store/journey/challengeThunks";
@@ -181,6 +182,12 @@ export default class RandomWalk {
 
   async backUpAndRestore() {
     await enableAndSync(this.app);
+    // A device that was set up from a file finds the previous device's copy.
+    if (this.app.select(selectHasBackupConflict)) {
+      await restoreStoredCopy(this.app, "device");
+      await enableAndSync(this.app);
+    }
+    expect(this.app.select(selectBackupStatus)).toBe("saved");
     await this.moveToNewDevice(restoreStoredCopy);
   }
 

@@ -1,5 +1,12 @@
 import { TZDate } from "@date-fns/tz";
 
+/** A date in a given zone. Unlike TZDate, it serializes to UTC as a plain Date does. */
+class ZonedDate extends TZDate {
+  toISOString() {
+    return new Date(this.getTime()).toISOString();
+  }
+}
+
 /** A stopped clock. `setTime` takes an ISO string without an offset, read in `timeZone`. */
 export function createTestClock(initialDateTime) {
   const listeners = new Set();
@@ -13,8 +20,7 @@ export function createTestClock(initialDateTime) {
 
   setTime(initialDateTime);
   return {
-    // A plain Date in the process's own zone, because TZDate overrides toISOString.
-    now: () => (instant.timeZone === process.env.TZ ? new Date(instant.getTime()) : instant),
+    now: () => new ZonedDate(instant.getTime(), instant.timeZone),
     setTime,
     subscribe(listener) {
       listeners.add(listener);
