@@ -32,7 +32,7 @@ function TrailMap({ title, sceneId, trail, dayIndex, sky, isAnimated, onStepPres
           </Typography>
         </SkyHeading>
       </View>
-      <View style={styles.viewport} onLayout={measureViewport}>
+      <View testID="trail-map" style={styles.viewport} onLayout={measureViewport}>
         {viewport ? (
           <MapPainting
             sceneId={sceneId}

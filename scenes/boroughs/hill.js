@@ -11,7 +11,7 @@ import {
 } from "../sprites/index.js";
 import { paintFlowers, paintFog, paintForest, paintGround, paintTrail } from "../terrain/index.js";
 import { createArcade } from "./sprites.js";
-import { createTerrace } from "./terrace.js";
+import { paintTerrace } from "./terrace.js";
 import { BELL_TOWER, OBSERVATORY } from "./towers.js";
 
 const VILLAS = [
@@ -27,18 +27,12 @@ const VILLA_ROWS = [
   "346,78,-0.58 168,122,0.62 366,134,-0.66 44,188,0.66 -20,190,0.66 420,166,-0.66",
 ];
 
-function createLane(seed) {
-  const wallColors = ["#fff0d4", "#f0a088", "#f8c470", "#90b8cc"];
-  return createTerrace({
-    seed,
-    houseCount: 6,
-    direction: 1,
-    wallColors,
-    roofColor: "#cc583c",
-    storeyCounts: [1, 2, 1],
-    shopInterval: 3,
-  });
-}
+const LANE = {
+  scale: 0.44,
+  wallColors: ["#fff0d4", "#f0a088", "#f8c470", "#90b8cc"],
+  roofColor: "#cc583c",
+  shopInterval: 3,
+};
 
 export const hill = {
   height: 200,
@@ -47,7 +41,7 @@ export const hill = {
   stepCount: 25,
   stepRange: [0.02, 1],
   waypoints:
-    "250,183 190,173 140,159 156,139 230,131 310,121 330,102 290,88 226,80 210,63 244,51 296,43 296,28 256,24 248,16 260,11",
+    "250,183 190,173 140,159 156,139 230,131 310,121 330,102 290,88 226,80 210,63 244,54 296,48 300,31 258,27 244,18 258,10",
   paint(canvas) {
     const crest = parseCurve(
       "-600,200 -300,186 -100,190 10,172 90,130 150,88 192,42 230,8 282,-2 322,12 356,60 410,120 500,170 860,196",
@@ -61,7 +55,8 @@ export const hill = {
       "226,26,0.5 218,34,0.55 318,24,0.55 326,36,0.5 164,88,0.55 134,118,0.6 214,112,0.5 378,112,0.6 280,160,0.6 346,150,0.6 62,160,0.6",
     );
     for (const row of VILLA_ROWS) canvas.addSprites(VILLAS, parsePoints(row));
-    canvas.addSprites([createLane(2), createLane(7)], parsePoints("194,120,0.44 200,163,0.44"));
+    paintTerrace(canvas, { ...LANE, startX: 194, endX: 280, y: 120, storeyCounts: [1, 2, 1, 1] });
+    paintTerrace(canvas, { ...LANE, startX: 286, endX: 200, y: 163, storeyCounts: [2, 1, 1] });
     canvas.addSprite(OBSERVATORY, "98,142,1");
     canvas.addSprites(BLOSSOM_TREES, parsePoints("192,62,0.45 232,42,0.38 288,113,0.4"));
     canvas.addSprite(BUSH, "306,10,0.7 318,76,0.8 300,108,0.7 176,158,0.8 312,160,0.9");

@@ -27,7 +27,7 @@ import {
   scatterPlacements,
 } from "../terrain/index.js";
 import { FOUNTAIN, MARKET_STALLS, PEDESTRIANS } from "./sprites.js";
-import { createTerrace, HOUSE_WIDTH } from "./terrace.js";
+import { HOUSE_WIDTH, paintTerrace } from "./terrace.js";
 import { CLOCK_TOWER } from "./towers.js";
 
 const CANAL_HOUSE_COLORS = ["#dc6848", "#f6c05c", "#4c9ca0", "#f8e2c4", "#b85470"];
@@ -92,16 +92,16 @@ export const quay = {
       GREEN_TREES,
       createList(12, (index) => [index * 29 - 76, 34 + (index % 3) * 3, 0.95]),
     );
-    const terrace = createTerrace({
-      seed: 4,
-      houseCount: 16,
-      direction: -1,
+    paintTerrace(canvas, {
+      startX: 252,
+      endX: -120,
+      y: 97,
+      scale: CANAL_HOUSE_SCALE,
       wallColors: CANAL_HOUSE_COLORS,
       roofColor: "#464868",
       storeyCounts: [2, 3, 2, 3, 3, 2, 2],
       shopInterval: 3,
     });
-    canvas.addSprites([terrace], [[252, 97, CANAL_HOUSE_SCALE]]);
     canvas.addSprites(BLOSSOM_TREES, parsePoints("362,34,1 282,76,1.25 388,92,1.6 440,60,1.3"));
     canvas.addSprite(BENCH, "356,116,1.1");
     canvas.addSprite(LAMP, "68,101,1.15 178,101,1.15 350,56,1.05");
@@ -117,16 +117,16 @@ export const market = {
   waypoints: "290,114 250,100 190,96 130,94 78,84 52,58 56,28 62,0",
   paint(canvas) {
     paintPaving(canvas, parseCurve("-90,0 0,-2 44,0 84,0 150,12 260,16 480,16"));
-    const terrace = createTerrace({
-      seed: 9,
-      houseCount: 24,
-      direction: 1,
+    paintTerrace(canvas, {
+      startX: 112,
+      endX: 500,
+      y: 58,
+      scale: 0.85,
       wallColors: ["#f4d8a8", "#e08860", "#88a8cc", "#ecb0a8", "#a8c0a0"],
       roofColor: "#b0523e",
-      storeyCounts: [1, 2, 1, 1, 2],
+      storeyCounts: [1, 2, 1, 1, 2, 1, 2],
       shopInterval: 2,
     });
-    canvas.addSprites([terrace], [[112, 58, 0.85]]);
     canvas.addSprites(
       GREEN_TREES,
       parsePoints("96,52,0.8 -16,60,1 -54,84,1.1 10,118,1.1 420,112,1"),

@@ -1,6 +1,5 @@
 import {
   createList,
-  createRandom,
   drawArch,
   drawDome,
   drawEach,
@@ -10,7 +9,7 @@ import {
   drawRepeated,
   transformPath,
 } from "../geometry/index.js";
-import { createInstance, mergeInstances } from "../painting/sprites.js";
+
 import { createShade, createWindows } from "../sprites/index.js";
 
 export const HOUSE_WIDTH = 32;
@@ -88,27 +87,20 @@ function createHouse({ random, wallColor, roofColor, gable, storeyCount, isShop 
   ];
 }
 
-/** One sprite of adjoining houses. It extends from its origin in `direction`: 1 right, -1 left. */
-export function createTerrace({
-  seed,
-  houseCount,
-  direction,
-  wallColors,
-  roofColor,
-  storeyCounts,
-  shopInterval,
-}) {
-  const random = createRandom(seed);
-  const houses = createList(houseCount, (index) => {
-    const house = createHouse({
-      random,
+/** Adjoining houses along the baseline `y`, from `startX` to `endX`. `storeyCounts` repeats. */
+export function paintTerrace(
+  canvas,
+  { wallColors, roofColor, storeyCounts, shopInterval, ...row },
+) {
+  const variants = createList(storeyCounts.length, (index) =>
+    createHouse({
+      random: canvas.random,
       roofColor,
       wallColor: wallColors[index % wallColors.length],
-      gable: GABLES[(index + seed) % GABLES.length],
-      storeyCount: storeyCounts[index % storeyCounts.length],
+      gable: GABLES[index % GABLES.length],
+      storeyCount: storeyCounts[index],
       isShop: index % shopInterval === 0,
-    });
-    return createInstance(house, [(direction > 0 ? index : -index - 1) * HOUSE_WIDTH, 0]);
-  });
-  return mergeInstances(houses);
+    }),
+  );
+  canvas.addRow(variants, { ...row, spriteWidth: HOUSE_WIDTH });
 }

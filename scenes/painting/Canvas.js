@@ -1,4 +1,4 @@
-import { createRandom, lerp, parsePoints } from "../geometry/index.js";
+import { createList, createRandom, lerp, parsePoints } from "../geometry/index.js";
 import { createInstance, mergeInstances } from "./sprites.js";
 
 /** Sprites stay upright when the ground is foreshortened, and shrink by this factor. */
@@ -43,6 +43,17 @@ export default class Canvas {
       ]),
     );
     this.addInstances(instances, style);
+  }
+
+  /** Fills the span from `startX` to `endX` with touching sprites whose origin is their left end. */
+  addRow(variants, { startX, endX, y, scale, spriteWidth }) {
+    const width = spriteWidth * scale * getSpriteScale(this.foreshortening);
+    const placements = createList(Math.floor(Math.abs(endX - startX) / width), (index) => [
+      startX + (endX > startX ? index : -index - 1) * width,
+      y,
+      scale,
+    ]);
+    this.addSprites(variants, placements);
   }
 
   /** Stands `sprite` along a sloping line from (x, y), keeping its full width, as for a bridge. */

@@ -2,11 +2,14 @@ import {
   createList,
   createRandom,
   drawEach,
-  drawRect,
+  drawEllipse,
+  drawLine,
   drawSegment,
+  parsePoints,
+  roughenPoints,
   transformPath,
 } from "../geometry/index.js";
-import { createFade } from "../painting/gradients.js";
+import { createRadialFade } from "../painting/gradients.js";
 
 /** A sheet of precipitation repeats after this offset in pixels, so it can loop without a seam. */
 export const TILE_OFFSET = { x: -48, y: 240 };
@@ -50,20 +53,20 @@ export function paintPrecipitation({ kind, density, width, height }) {
   });
 }
 
-/** A bolt at the right of the sky, clear of the heading, and its flash. */
+/** A forked bolt at the right of the sky, clear of the heading. */
 export function paintLightning({ width, horizonY }) {
-  const bolt = "M0 0L-9 26L-2 25L-12 52L-6 50L-13 80L4 42L-3 44L8 18L1 19L7 0Z";
-  const scale = horizonY / 130;
+  const random = createRandom(29);
+  const bolt = drawEach(["0,0 -9,26 -2,40 -12,82", "-9,26 -24,46", "-2,40 9,60"], (text) =>
+    drawLine(roughenPoints(parsePoints(text), random, 0.22)),
+  );
+  const [x, y, scale] = [width * 0.92, horizonY * 0.22, horizonY / 110];
+  const path = transformPath(bolt, { x, y, scaleX: 1.2, scaleY: scale });
   return [
-    { path: drawRect(0, 0, width, horizonY), paint: createFade(0, horizonY, [0, 0.1, 0]) },
     {
-      path: transformPath(bolt, {
-        x: width * 0.92,
-        y: horizonY * 0.2,
-        scaleX: scale * 0.7,
-        scaleY: scale,
-      }),
-      paint: "#fff6cc",
+      path: drawEllipse(x, horizonY / 2, width * 0.2, horizonY / 2),
+      paint: createRadialFade("#e8e0ff", [0.4, 0.12, 0]),
     },
+    { path, paint: "#e8e0ff", strokeWidth: 6, opacity: 0.25 },
+    { path, paint: "#fffbe4", strokeWidth: 1.6 },
   ];
 }

@@ -13,11 +13,15 @@ const TRAIL_CLEARANCE = 11;
 
 function isClearOfTrail(trail, [x, y, scale], spriteHeight) {
   const height = spriteHeight * scale;
+  const halfWidth = TRAIL_CLEARANCE + height * 0.2;
+  const top = y - height - TRAIL_CLEARANCE * 0.7;
+  const bottom = y + TRAIL_CLEARANCE;
   return trail.every(
     (sample) =>
-      Math.abs(sample[0] - x) > TRAIL_CLEARANCE + height * 0.2 ||
-      sample[1] > y + TRAIL_CLEARANCE ||
-      sample[1] < y - height - TRAIL_CLEARANCE * 0.7,
+      sample[0] < x - halfWidth ||
+      sample[0] > x + halfWidth ||
+      sample[1] < top ||
+      sample[1] > bottom,
   );
 }
 

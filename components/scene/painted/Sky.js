@@ -14,11 +14,6 @@ function Sky({ frame, skyState, textBox, zenithY, isMoving }) {
   return (
     <>
       <Drawing shapes={paintSky(skyState, view)} width={width} height={height} />
-      {skyState.palette.conditions.hasThunder ? (
-        <Loop name="lightning" isRunning={isMoving} style={StyleSheet.absoluteFill}>
-          <Drawing shapes={paintLightning(view)} width={width} height={horizonY} />
-        </Loop>
-      ) : null}
       {skyState.palette.conditions.cover > 0 ? (
         <Loop
           name="drift"
@@ -31,6 +26,11 @@ function Sky({ frame, skyState, textBox, zenithY, isMoving }) {
             height={horizonY}
             viewBox={`${-CLOUD_DRIFT} 0 ${cloudWidth} ${horizonY}`}
           />
+        </Loop>
+      ) : null}
+      {skyState.palette.conditions.hasThunder ? (
+        <Loop name="lightning" isRunning={isMoving} style={StyleSheet.absoluteFill}>
+          <Drawing shapes={paintLightning(view)} width={width} height={horizonY} />
         </Loop>
       ) : null}
       {frame.scene.hasSea ? (

@@ -1,6 +1,8 @@
-import { useMemo } from "react";
+import { useCallback, useEffect, useEffectEvent, useMemo, useState } from "react";
+import { View } from "react-native";
 import { getStillFrame } from "../../../scenes/layout/cameras";
 import { getScene } from "../../../scenes/registry";
+import { runAfterPaint } from "../../../utils/scheduling";
 import Painting from "./Painting";
 import Precipitation from "./Precipitation";
 
@@ -26,14 +28,21 @@ export default function StillPainting({
     () => (coveredHeight > 0 ? { right: width, bottom: coveredHeight } : null),
     [width, coveredHeight],
   );
+
+  const [mountedFrame, setMountedFrame] = useState(null);
+  const isMounted = mountedFrame?.scene === frame.scene;
+  const markMounted = useCallback(() => setMountedFrame(frame), [frame]);
+  const reportReady = useEffectEvent(() => onReady?.());
+  useEffect(() => (isMounted ? runAfterPaint(reportReady) : undefined), [isMounted]);
+
   return (
-    <>
+    <View style={{ opacity: isMounted ? 1 : 0 }}>
       <Painting
         frame={frame}
         skyState={skyState}
         trail={trail}
         textBox={textBox}
-        onReady={onReady}
+        onReady={markMounted}
       />
       <Precipitation
         conditions={skyState.palette.conditions}
@@ -41,6 +50,6 @@ export default function StillPainting({
         height={height}
         isMoving={false}
       />
-    </>
+    </View>
   );
 }

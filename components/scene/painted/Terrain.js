@@ -1,7 +1,7 @@
 import { memo, startTransition, useEffect, useEffectEvent, useState } from "react";
 import { shadeShapes } from "../../../scenes/light/materials";
 import { paintLayer } from "../../../scenes/painting/paintLayer";
-import { runAfterPaint } from "../../../utils/scheduling";
+
 import Drawing from "./Drawing";
 
 const Layer = memo(function Layer({
@@ -36,7 +36,10 @@ function Terrain({ frame, palette, shadeDirection, onReady }) {
   const reportReady = useEffectEvent(() => onReady?.());
 
   useEffect(() => {
-    if (isComplete) return runAfterPaint(reportReady);
+    if (isComplete) {
+      reportReady();
+      return undefined;
+    }
     const timeoutId = setTimeout(() => startTransition(() => setMountedCount(mountedCount + 1)), 0);
     return () => clearTimeout(timeoutId);
   }, [isComplete, mountedCount]);
