@@ -37,7 +37,7 @@ export function getPrecipitationSheets({ precipitation, intensity }) {
 }
 
 export function paintPrecipitation({ kind, density, width, height }) {
-  const random = createRandom(17);
+  const random = createRandom(kind === "rain" ? 17 : 41);
   const slant = TILE_OFFSET.x / TILE_OFFSET.y;
   const rowCount = Math.ceil(height / TILE_OFFSET.y);
   return PARTICLES[kind].map(({ count, length, ...style }) => {

@@ -73,7 +73,7 @@ export function paintMountains(
     depth,
   });
 
-  canvas.addShape(body, createRockStyle(colors));
+  canvas.addShape(body, { ...createRockStyle(colors), material: "ground" });
   canvas.addShape(snow, { color: "#fffdf8", depth: depth / 2, clipPath: body });
   canvas.addShape(shade, createRockStyle(["#505896", "#6c70a4"]));
   canvas.addShape(snow, { color: "#94a6ec", depth: depth * 0.7, clipPath: shade });

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useRef } from "react";
+import { useDeferredValue, useEffect, useMemo, useRef } from "react";
 import { ScrollView } from "react-native";
 import { getMapFrame } from "../../../scenes/layout/cameras";
 import { getScene } from "../../../scenes/registry";
@@ -23,6 +23,7 @@ export default function MapPainting({
   onStepPress,
 }) {
   const scrollRef = useRef(null);
+  const shownDayIndexRef = useRef(trail.walkerDayIndex);
   const isMoving = useIsMoving(isAnimated);
   const frame = useMemo(
     () => getMapFrame(getScene(sceneId), { width, minHeight: height }),
@@ -34,7 +35,13 @@ export default function MapPainting({
   function scrollToWalker() {
     const y = frame.steps[trail.walkerDayIndex - 1].y - height * WALKER_POSITION;
     scrollRef.current.scrollTo({ y: Math.max(0, y), animated: false });
+    shownDayIndexRef.current = trail.walkerDayIndex;
   }
+
+  // The tab stays mounted, so it scrolls again when it returns with the walker on another step.
+  useEffect(() => {
+    if (isAnimated && shownDayIndexRef.current !== trail.walkerDayIndex) scrollToWalker();
+  });
 
   return (
     <>
@@ -46,6 +53,7 @@ export default function MapPainting({
         onContentSizeChange={scrollToWalker}
       >
         <FadingPainting
+          key={sceneId}
           frame={frame}
           skyState={skyState}
           trail={trail}

@@ -10,10 +10,11 @@ import Loop from "./Loop";
 function Sky({ frame, skyState, textBox, zenithY, isMoving }) {
   const view = createSkyView(frame, { textBox, zenithY });
   const { width, height, horizonY } = view;
+  const [backdrop] = frame.visiblePlacements;
   const cloudWidth = width + 2 * CLOUD_DRIFT;
   return (
     <>
-      <Drawing shapes={paintSky(skyState, view)} width={width} height={height} />
+      <Drawing shapes={paintSky(skyState, view)} width={width} height={backdrop.bottom} />
       {skyState.palette.conditions.cover > 0 ? (
         <Loop
           name="drift"

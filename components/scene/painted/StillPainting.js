@@ -29,9 +29,9 @@ export default function StillPainting({
     [width, coveredHeight],
   );
 
-  const [mountedFrame, setMountedFrame] = useState(null);
-  const isMounted = mountedFrame?.scene === frame.scene;
-  const markMounted = useCallback(() => setMountedFrame(frame), [frame]);
+  const [mountedScene, setMountedScene] = useState(null);
+  const isMounted = mountedScene === frame.scene;
+  const markMounted = useCallback(() => setMountedScene(frame.scene), [frame.scene]);
   const reportReady = useEffectEvent(() => onReady?.());
   useEffect(() => (isMounted ? runAfterPaint(reportReady) : undefined), [isMounted]);
 

@@ -1,4 +1,4 @@
-import { memo, startTransition, useEffect, useEffectEvent, useState } from "react";
+import { memo, startTransition, useEffect, useState } from "react";
 import { shadeShapes } from "../../../scenes/light/materials";
 import { paintLayer } from "../../../scenes/painting/paintLayer";
 
@@ -33,16 +33,15 @@ const Layer = memo(function Layer({
 function Terrain({ frame, palette, shadeDirection, onReady }) {
   const [mountedCount, setMountedCount] = useState(0);
   const isComplete = mountedCount >= frame.visiblePlacements.length;
-  const reportReady = useEffectEvent(() => onReady?.());
 
   useEffect(() => {
     if (isComplete) {
-      reportReady();
+      onReady();
       return undefined;
     }
     const timeoutId = setTimeout(() => startTransition(() => setMountedCount(mountedCount + 1)), 0);
     return () => clearTimeout(timeoutId);
-  }, [isComplete, mountedCount]);
+  }, [isComplete, mountedCount, onReady]);
 
   return frame.visiblePlacements
     .slice(0, mountedCount)

@@ -43,6 +43,7 @@ export default function TodayPainting({
   return (
     <View style={StyleSheet.absoluteFill}>
       <FadingPainting
+        key={sceneId}
         frame={frame}
         skyState={skyState}
         trail={trail}
