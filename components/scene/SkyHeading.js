@@ -28,7 +28,12 @@ export default function SkyHeading({ caption, sky, skyState, isFocused, onLayout
 }
 
 const styles = StyleSheet.create({
-  heading: { alignSelf: "flex-start", maxWidth: "100%", paddingLeft: spacing.xl },
+  heading: {
+    alignSelf: "flex-start",
+    maxWidth: "100%",
+    paddingLeft: spacing.xl,
+    paddingRight: spacing.xs,
+  },
   caption: { columnGap: spacing.sm, flexDirection: "row", flexWrap: "wrap" },
   captionText: { flexShrink: 1 },
 });

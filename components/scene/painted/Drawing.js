@@ -1,5 +1,5 @@
 import { useId } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Svg, { ClipPath, Defs, LinearGradient, Path, RadialGradient, Stop } from "react-native-svg";
 
 function renderGradient({ type, top, bottom, stops }, id) {
@@ -47,31 +47,34 @@ export default function Drawing({ shapes, left = 0, top = 0, ...svgProps }) {
   const getClipId = (clipPath) => `${idPrefix}clip${clipPaths.indexOf(clipPath)}`;
 
   return (
-    <Svg {...svgProps} style={[styles.drawing, { left, top }]}>
-      <Defs>
-        {gradients.map((gradient) => renderGradient(gradient, getGradientId(gradient)))}
-        {clipPaths.map((clipPath) => (
-          <ClipPath key={getClipId(clipPath)} id={getClipId(clipPath)}>
-            <Path d={clipPath} clipRule="nonzero" />
-          </ClipPath>
+    // The offset is on a wrapper because a capture in the browser applies an Svg's own offset twice.
+    <View style={[styles.drawing, { left, top, width: svgProps.width }]}>
+      <Svg {...svgProps}>
+        <Defs>
+          {gradients.map((gradient) => renderGradient(gradient, getGradientId(gradient)))}
+          {clipPaths.map((clipPath) => (
+            <ClipPath key={getClipId(clipPath)} id={getClipId(clipPath)}>
+              <Path d={clipPath} clipRule="nonzero" />
+            </ClipPath>
+          ))}
+        </Defs>
+        {shapes.map((shape, index) => (
+          <Path
+            key={index}
+            d={shape.path}
+            transform={shape.transform}
+            {...(shape.clipPath && {
+              clipPath: `url(#${getClipId(shape.clipPath)})`,
+              clipRule: "nonzero",
+            })}
+            {...getPaintProps(
+              shape,
+              shape.paint.stops ? `url(#${getGradientId(shape.paint)})` : shape.paint,
+            )}
+          />
         ))}
-      </Defs>
-      {shapes.map((shape, index) => (
-        <Path
-          key={index}
-          d={shape.path}
-          transform={shape.transform}
-          {...(shape.clipPath && {
-            clipPath: `url(#${getClipId(shape.clipPath)})`,
-            clipRule: "nonzero",
-          })}
-          {...getPaintProps(
-            shape,
-            shape.paint.stops ? `url(#${getGradientId(shape.paint)})` : shape.paint,
-          )}
-        />
-      ))}
-    </Svg>
+      </Svg>
+    </View>
   );
 }
 

@@ -1,11 +1,13 @@
 import { useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
+import { ARRIVAL_RADIUS, ARRIVAL_RAYS } from "../../../scenes/figures/arrival";
+import CenteredDrawing from "./CenteredDrawing";
 import Progress from "./Progress";
 import Sky from "./Sky";
 import Terrain from "./Terrain";
 
 /**
- * The renderer that every view of a scene shares. A change of `trail` redraws only `Progress`.
+ * The renderer that every view of a scene shares. A change of `trail` redraws no terrain.
  * `children` lie over the land and under the steps.
  */
 export default function Painting({
@@ -31,6 +33,17 @@ export default function Painting({
         zenithY={zenithY}
         isMoving={isMoving}
       />
+      {deferredTrail?.isComplete ? (
+        <CenteredDrawing
+          shapes={ARRIVAL_RAYS}
+          radius={ARRIVAL_RADIUS}
+          scale={frame.zoom}
+          x={frame.beacon[0]}
+          y={frame.beacon[1]}
+          animationName="spin"
+          isRunning={isMoving}
+        />
+      ) : null}
       <Terrain
         key={frame.scene.id}
         frame={frame}

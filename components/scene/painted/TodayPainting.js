@@ -10,7 +10,7 @@ import Precipitation from "./Precipitation";
 import { useIsMoving } from "./useIsMoving";
 
 // Wide enough for every caption, so that a new caption does not move the land.
-const RESERVED_HEADING_WIDTH = 240;
+const RESERVED_HEADING_WIDTH = 244;
 
 export default function TodayPainting({
   sceneId,
