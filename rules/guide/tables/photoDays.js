@@ -28,19 +28,20 @@ export const INTERVALS = [
   { interval: 14, phrases: "fortnight(ly)?, bi ?weekly, (every (other|2)|alternate) weeks?" },
   {
     interval: 2,
-    phrases: `(every other|alternate|alternating) (days?|mornings?|evenings?|nights?),
-      odd days, day on ([,] )?(1 )?day off`,
+    phrases: `(every other|alternate|alternating) (days?|mornings?|evenings?|nights?), odd days,
+      day on ([,] )?(1 )?day off`,
   },
   {
     interval: 7,
-    phrases: `weekly, ${EVERY} week, ${ONE_PER} week, 1 x (a |per |/ )?week, week by week, (start|beginning) of the week`,
+    phrases: `weekly, ${EVERY} week, ${ONE_PER} week, 1 x (a |per |/ )?week, week by week,
+      (start|beginning) of the week`,
   },
   { interval: 30, phrases: `monthly, ${EVERY} month, ${ONE_PER} month` },
   {
     interval: 1,
-    phrases: `daily, nightly, everyday, ${EVERY}( \\w+)? (day|morning|evening|night), ${ONE_PER} day,
-      all (of )?(the )?(75( days)?|days|them), 7 days a week, always, all the time, day by day, (whole|entire|full) 75( days)?,
-      ^(yes )?(in the )?(mornings|evenings)`,
+    phrases: `daily, nightly, everyday, ${EVERY}( \\w+)? (day|morning|evening|night),
+      ${ONE_PER} day, all (of )?(the )?(75( days)?|days|them), 7 days a week, always, all the time,
+      day by day, (whole|entire|full) 75( days)?, ^(yes )?(in the )?(mornings|evenings)`,
   },
 ];
 
@@ -59,22 +60,25 @@ export const NAMED_DAYS = [
 export const ORDINALS = `second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth
   thirteenth fourteenth fifteenth`.split(/\s+/);
 
-export const EXCEPTION_MARKERS = `except( for)?, but not, apart from, other than, excluding, besides, bar, save for, aside from,
-  (?<=day |daily )but(?! only| just), minus, (but )?skip(ping)?(?! (the )?(photo|pic|it|that))`;
+export const EXCEPTION_MARKERS = `except( for)?, but not, apart from, other than, excluding,
+  besides, bar, save for, aside from, (?<=day |daily )but(?! only| just), minus,
+  (but )?skip(ping)?(?! (the )?(photo|pic|it|that))`;
 
-export const REFUSALS = `no(?! idea| opinion| clue| preference| problem), nope, nah, none, never, skip, pass,
-  without, (rather|sooner) not, not (really|for me|interested|now|this time|at all|bothered|necessary|needed|keen|taking|doing),
-  (dont|do not|wont) (really )?(want|need|like|do|take|bother|think so|be taking), im (good|fine|ok|okay),
-  leave (it|that|them|the \\w+) out, forget (it|the), (absolutely|definitely|probably|prefer) not, arent (for me|my thing), hate, 0`;
+export const REFUSALS = `no(?! idea| opinion| clue| preference| problem), nope, nah, none, never,
+  skip, pass, without, (rather|sooner) not,
+  not (really|for me|interested|now|this time|at all|bothered|necessary|needed|keen|taking|doing),
+  (dont|do not|wont) (really )?(want|need|like|do|take|bother|think so|be taking),
+  im (good|fine|ok|okay), leave (it|that|them|the \\w+) out, forget (it|the),
+  (absolutely|definitely|probably|prefer) not, arent (for me|my thing), hate, 0`;
 
 /** Phrases that name no particular days, or that contain a refusal word and are no refusal. */
 export const VAGUE_PHRASES = `(twice|[2-6] (times|days|x)|few times) (a |per |each |every )?(week|month|weekly),
-  every (few|so often|now and)( \\w+)?, why not, not sure, (?<!not )(including|even)( on| at)? \\w+, [.]`;
+  every (few|so often|now and)( \\w+)?, why not, not sure,
+  (?<!not )(including|even)( on| at)? \\w+, [.]`;
 
 /** "days 1, 5 and 10", "5, 10, 15", "7th and 14th day" and "the 75th". */
 export const DAY_NUMBER_LISTS = `days?(( (and|then|[,&/])){0,2} \\d+(?! (at|on) the| [ap]m))+,
-  ^\\d+(( (and|[,&/])){0,2} \\d+)+,
-  (\\d+ ((and|the|[,]) ){0,3}){1,12}(?<!(for|next|all) \\d+ )day,
+  ^\\d+(( (and|[,&/])){0,2} \\d+)+, (\\d+ ((and|the|[,]) ){0,3}){1,12}(?<!(for|next|all) \\d+ )day,
   (?<!(for|over) )the \\d+(?! days)`;
 
 /** Phrases that only restate where a series starts and ends by default. */

@@ -85,9 +85,9 @@ export const DEADLINE_CUES = `off, away, down, finish, wake, up, arrive, leave, 
   bed, unplug, take`;
 
 /** Phrases that contain a limit word and set no limit. */
-export const FALSE_LIMITS = `(no|not|never) (less|fewer) than, no (excuses?|exceptions?|days off|rest days),
-  no matter (what|the [a-z]+), dont (forget|skip|miss), never (skip|miss), non stop,
-  (build|work)(ing)? up to`;
+export const FALSE_LIMITS = `(no|not|never) (less|fewer) than,
+  no (excuses?|exceptions?|days off|rest days), no matter (what|the [a-z]+),
+  dont (forget|skip|miss), never (skip|miss), non stop, (build|work)(ing)? up to`;
 
 /** Phrases that multiply the amount after them: "two 45-minute workouts", "2 x 45 min". */
 export const REPETITION_PREFIXES = `(?<!(at|by|before|after|day|zone) )([2-9]|10)( [x×]| [a-z]+s (of|[,(]))?,
