@@ -8,6 +8,8 @@ CREATE TABLE forecasts (
   leased_until bigint NOT NULL DEFAULT 0
 );
 
+CREATE INDEX forecasts_expires_at ON forecasts (expires_at);
+
 -- One row, which throttles the upstream requests of all processes together.
 CREATE TABLE forecast_throttle (
   next_request_at bigint NOT NULL,

@@ -16,11 +16,16 @@ export async function deleteExpiredData(store, now) {
 
 /** Runs `deleteExpiredData` now and every minute. Returns the function that stops it. */
 export function scheduleCleanup(store, log) {
+  let pendingRun = null;
+
   function runCleanup() {
-    deleteExpiredData(store, Date.now()).catch((error) =>
-      log.error({ err: error }, "Cleanup failed"),
-    );
+    pendingRun ??= deleteExpiredData(store, Date.now())
+      .catch((error) => log.error({ err: error }, "Cleanup failed"))
+      .finally(() => {
+        pendingRun = null;
+      });
   }
+
   runCleanup();
   const intervalId = setInterval(runCleanup, CLEANUP_INTERVAL_MS);
   return () => clearInterval(intervalId);

@@ -32,7 +32,7 @@ export function createForecastQueries({ queryRows, queryValue }) {
     deleteExpiredForecasts: (cutoffTime) =>
       queryRows(
         "deleteExpiredForecasts",
-        "DELETE FROM forecasts WHERE greatest(expires_at, leased_until) < $1",
+        "DELETE FROM forecasts WHERE expires_at < $1 AND leased_until < $1",
         [cutoffTime],
       ),
   };
