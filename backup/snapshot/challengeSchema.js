@@ -13,6 +13,7 @@ import {
   MAX_NOTE_LENGTH,
   MAX_TITLE_LENGTH,
 } from "../../rules/limits";
+import { POSTCARD_TEMPLATES } from "../../rules/media/postcards";
 import { isMediaPath } from "../../storage/mediaPaths";
 
 // The range covers any value of a device clock, and bounds the number of days in a trace.
@@ -103,7 +104,7 @@ const tableSchemas = {
   postcards: createTableSchema(["id"], {
     id: identifierSchema,
     date: dateSchema,
-    template: v.picklist(["milestone", "thenNow", "forgiven", "finish"]),
+    template: v.picklist(POSTCARD_TEMPLATES),
     dayIndex: dayIndexSchema,
     createdAt: instantSchema,
   }),
