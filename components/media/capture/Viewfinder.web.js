@@ -2,13 +2,13 @@ import { useImperativeHandle, useLayoutEffect, useRef } from "react";
 import { MAX_VIDEO_SECONDS } from "../../../rules/limits";
 import { PHOTO_ASPECT_RATIO } from "../../../rules/media/dimensions";
 
-const PREFERRED_HEIGHT = 1280;
+const PREFERRED_HEIGHTS = { photo: 1280, video: 720 };
 
 function openStream({ facing, mediaType }) {
   const video = {
     aspectRatio: PHOTO_ASPECT_RATIO,
     facingMode: facing === "front" ? "user" : "environment",
-    height: PREFERRED_HEIGHT,
+    height: PREFERRED_HEIGHTS[mediaType],
   };
   const openSilentStream = () => navigator.mediaDevices.getUserMedia({ video });
   if (mediaType === "photo") return openSilentStream();
@@ -50,6 +50,7 @@ export default function Viewfinder({ ref, facing, mediaType, onStatusChange }) {
 
   // A layout effect disables the shutter in the same frame in which the stream closes.
   useLayoutEffect(() => {
+    const video = videoRef.current;
     let stream;
     let isCancelled = false;
 
@@ -57,7 +58,7 @@ export default function Viewfinder({ ref, facing, mediaType, onStatusChange }) {
       onStatusChange("starting");
       stream = await openStream({ facing, mediaType });
       if (isCancelled) closeStream(stream);
-      else videoRef.current.srcObject = stream;
+      else video.srcObject = stream;
     }
 
     startPreview().catch((error) => {
@@ -65,6 +66,8 @@ export default function Viewfinder({ ref, facing, mediaType, onStatusChange }) {
     });
     return () => {
       isCancelled = true;
+      // A closed stream that stays attached can still fire "playing".
+      video.srcObject = null;
       closeStream(stream);
     };
   }, [facing, mediaType, onStatusChange]);
