@@ -2,8 +2,8 @@
 import fs from "node:fs";
 import { chromium } from "@playwright/test";
 import { buildStandIn } from "../dev/server/standIn.mjs";
+import { serveDirectory } from "./bench/serveDirectory.mjs";
 import { getLaunchOptions } from "./chromium.cjs";
-import { serveDirectory } from "./serveDirectory.mjs";
 
 const BERLIN = { name: "Berlin", region: "Berlin", country: "Germany", lat: 52.52, lon: 13.41 };
 const FAIR_WEATHER = { symbolCode: "fair_day", cloudPct: 25, tempC: 17 };

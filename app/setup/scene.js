@@ -8,7 +8,7 @@ export default function SceneSetupScreen() {
   return (
     <Screen
       title="Where will you walk?"
-      subtitle="One step a day. You can change the scene later."
+      subtitle="You can change the scene later."
       headerCenter={<SetupProgress stepNumber={3} />}
       footer={
         <Button

@@ -1,11 +1,10 @@
 import { StyleSheet, View } from "react-native";
 import { POLICY_COPY } from "../../constants/policies";
-import { useThemedStyles } from "../../context/AppearanceContext";
 import { POLICIES } from "../../rules/challenge/traceJourney";
 import { MAX_GRACE_ALLOWANCE } from "../../rules/limits";
 import { spacing } from "../../src/design";
 import { PolicyVignette } from "../scene";
-import { Card, CheckCircle, ChoiceChips, Touchable, Typography } from "../ui";
+import { ChoiceChips, RadioCard, Typography } from "../ui";
 
 const ALLOWANCE_OPTIONS = Array.from({ length: MAX_GRACE_ALLOWANCE }, (_, index) => ({
   value: index + 1,
@@ -18,59 +17,49 @@ export default function PolicyPicker({
   onSelectPolicy,
   onSelectAllowance,
 }) {
-  const styles = useThemedStyles(buildStyles);
+  const allowancePicker = (
+    <View style={styles.allowance}>
+      <Typography variant="label" tone="textMuted">
+        How many forgiven days?
+      </Typography>
+      <ChoiceChips
+        label="Forgiven days"
+        options={ALLOWANCE_OPTIONS}
+        value={graceAllowance}
+        onChange={onSelectAllowance}
+        isStretched
+      />
+    </View>
+  );
   return (
     <View role="radiogroup" aria-label="What a missed day means" style={styles.list}>
       {POLICIES.map((option) => {
         const { name, description } = POLICY_COPY[option];
         const isSelected = option === policy;
         return (
-          <Card key={option} isPadded={false} style={[styles.card, isSelected && styles.selected]}>
-            <Touchable
-              role="radio"
-              label={`${name}. ${description}`}
-              aria-checked={isSelected}
-              onPress={() => onSelectPolicy(option)}
-            >
-              <PolicyVignette policy={option} height={76} />
-              <View style={styles.summary}>
-                <View style={styles.texts}>
-                  <Typography variant="heading">{name}</Typography>
-                  <Typography variant="detail" tone="textMuted">
-                    {description}
-                  </Typography>
-                </View>
-                <CheckCircle isChecked={isSelected} />
-              </View>
-            </Touchable>
-            {isSelected && option === "grace" ? (
-              <View style={styles.allowance}>
-                <Typography variant="label" tone="textMuted">
-                  How many forgiven days?
-                </Typography>
-                <ChoiceChips
-                  label="Forgiven days"
-                  options={ALLOWANCE_OPTIONS}
-                  value={graceAllowance}
-                  onChange={onSelectAllowance}
-                  isStretched
-                />
-              </View>
-            ) : null}
-          </Card>
+          <RadioCard
+            key={option}
+            label={`${name}. ${description}`}
+            isSelected={isSelected}
+            picture={<PolicyVignette policy={option} height={88} />}
+            footer={isSelected && option === "grace" ? allowancePicker : null}
+            onPress={() => onSelectPolicy(option)}
+          >
+            <View style={styles.texts}>
+              <Typography variant="heading">{name}</Typography>
+              <Typography variant="detail" tone="textMuted">
+                {description}
+              </Typography>
+            </View>
+          </RadioCard>
         );
       })}
     </View>
   );
 }
 
-function buildStyles(colors) {
-  return StyleSheet.create({
-    list: { gap: spacing.md },
-    card: { borderColor: colors.card, borderWidth: 2, overflow: "hidden" },
-    selected: { borderColor: colors.sage },
-    summary: { alignItems: "center", flexDirection: "row", gap: spacing.md, padding: spacing.md },
-    texts: { flex: 1 },
-    allowance: { gap: spacing.sm, padding: spacing.md, paddingTop: 0 },
-  });
-}
+const styles = StyleSheet.create({
+  list: { gap: spacing.md },
+  texts: { flex: 1 },
+  allowance: { gap: spacing.sm, padding: spacing.md, paddingTop: 0 },
+});

@@ -10,6 +10,7 @@ export { default as ListRow } from "./ListRow";
 export { default as MessagePanel } from "./MessagePanel";
 export { default as Notice } from "./Notice";
 export { default as ProgressBar } from "./ProgressBar";
+export { default as RadioCard } from "./RadioCard";
 export { default as RoundButton } from "./RoundButton";
 export { default as Screen } from "./Screen";
 export { default as Sheet } from "./Sheet";

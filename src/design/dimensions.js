@@ -7,6 +7,7 @@ export const layout = {
   buttonHeight: 52,
   rowHeight: 56,
   iconSize: 20,
+  selectionBorder: 2,
   columnWidth: 480,
   // Windows wider than this show the app in a centred column.
   wideBreakpoint: 600,

@@ -2,7 +2,8 @@
 
 const SPARE_DAYS = `(grace|skip|free|cheat|rest|off|spare|sick|buffer|bonus|forgiven|forgiveness) days?`;
 const PASSES = `(free )?pass(es)?, skips, freebies?, mulligans?, lives, lifelines?, strikes,
-  jokers?, (second )?chances?, slip ?ups?, (?<!if i (take|have) \\w+ )days? off`;
+  jokers?, (free|spare|allowed) (miss(es)?|skip|slips?),
+  (second )?chances?, slip ?ups?, (?<!if i (take|have) \\w+ )days? off`;
 
 export const POLICY_PHRASES = {
   grace: `grace, forgiv(e|en|ing|eness), ${SPARE_DAYS}, ${PASSES},
@@ -14,10 +15,11 @@ export const POLICY_PHRASES = {
     (let me|i can|can i|i get to|ok to|okay to|allowed to|allow me to) (miss|skip),
     (misses|days?) allowed, up to \\d+, (go|take it) easy, be (kind|gentle|nice|lenient), leniency,
     mercy, slack, leeway, wiggle room, give me a break, no (big deal|penalty),
-    (still counts?|count it anyway), overlook, ignore it, pardon, excuse (it|me)`,
+    (still counts?|count it anyway), overlook, ignore it, pardon, excuse (it|me),
+    (dont|doesnt|shouldnt|wont|not) (count|hold)( it| that)? against me`,
   freeze: `freez(e|es|ing), frozen, paus(e|es|ed|ing), on hold, suspend,
     (hold|keep|save) my (place|spot), stop the clock, extend(s|ed)?, extension, postpone, delay,
-    (add|tack|stick|put)(s|ed)? (\\S+ ){0,5}(on|to|at|onto) the end,
+    (add|tack|stick|put)(s|ed)? (\\S+ ){0,5}(on|to|at|onto) the (end|finish|back), ta(ck|g) (it|1|them) on,
     add (on )?(an?|another|\\d+|the|that|extra|more)( extra| more| missed)? days?,
     (an|1) extra day, add (it|1|them) on,
     (pick|picks|carry|continue|resume|start|go on|keep going)( \\w+){0,4} where i, resume,
