@@ -73,9 +73,7 @@ test("the heading has a contrast of 4.5 against the painted sky", async ({ app, 
   await app.openApp({ now: "2027-01-20T06:00", journey: { dayIndex: 3, sceneId: "coast" } });
   const skies = [
     ["07:40", "partlycloudy"],
-
     ["12:00", "rainandthunder"],
-
     ["21:00", "clearsky"],
   ];
   for (const [tempC, [time, symbolCode]] of skies.entries()) {

@@ -1,12 +1,14 @@
 import { LinearGradient } from "expo-linear-gradient";
+import { StatusBar } from "expo-status-bar";
 import { memo, useState } from "react";
 import { StyleSheet, Text } from "react-native";
 import { CHALLENGE_LENGTH_DAYS } from "../../rules/limits";
+import { LIGHT_TEXT_COLOR } from "../../scenes/light/textContrast";
 import { textStyles } from "../../src/design";
 import { Typography } from "../ui";
 import { TodayPainting } from "./deferred";
 import { getProgressLabel } from "./labels";
-import SkyHeading from "./SkyHeading";
+import SceneHeading from "./SceneHeading";
 import { useSkyState } from "./useSkyState";
 
 // With large text the scene grows, so that this much of it always shows under the heading.
@@ -17,7 +19,7 @@ function TodayScene({ sceneId, trail, dayIndex, sky, width, height, isAnimated }
   const skyState = useSkyState(sky);
   const [headingSize, setHeadingSize] = useState(null);
   const sceneHeight = Math.max(height, (headingSize?.height ?? 0) + MIN_LAND_HEIGHT);
-  const textStyle = { color: skyState.palette.textColor };
+  const { textColor } = skyState.palette;
 
   function measureHeading({ nativeEvent: { layout } }) {
     // A hidden tab reports an empty layout.
@@ -42,17 +44,18 @@ function TodayScene({ sceneId, trail, dayIndex, sky, width, height, isAnimated }
           isAnimated={isAnimated}
         />
       ) : null}
-      <SkyHeading
+      {isAnimated ? <StatusBar style={textColor === LIGHT_TEXT_COLOR ? "light" : "dark"} /> : null}
+      <SceneHeading
         caption={getProgressLabel(sceneId, trail)}
         sky={sky}
         skyState={skyState}
-        isFocused={isAnimated}
+        textColor={textColor}
         onLayout={measureHeading}
       >
-        <Typography variant="display" level={1} style={textStyle}>
+        <Typography variant="display" level={1} style={{ color: textColor }}>
           Day {dayIndex} <Text style={styles.dayCount}>of {CHALLENGE_LENGTH_DAYS}</Text>
         </Typography>
-      </SkyHeading>
+      </SceneHeading>
     </LinearGradient>
   );
 }

@@ -1,17 +1,18 @@
 import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useColors } from "../../context/AppearanceContext";
 import { radii, spacing } from "../../src/design";
 import { Typography } from "../ui";
 import { MapPainting } from "./deferred";
 import { getProgressLabel } from "./labels";
-import SkyHeading from "./SkyHeading";
+import SceneHeading from "./SceneHeading";
 import { useSkyState } from "./useSkyState";
 
 /** The whole map, filling its parent. `onStepPress` receives a day number. */
 function TrailMap({ title, sceneId, trail, dayIndex, sky, isAnimated, onStepPress }) {
   const skyState = useSkyState(sky);
   const [viewport, setViewport] = useState(null);
-  const [zenithColor] = skyState.palette.sky;
+  const colors = useColors();
 
   function measureViewport({ nativeEvent: { layout } }) {
     // A hidden tab reports an empty layout.
@@ -20,19 +21,21 @@ function TrailMap({ title, sceneId, trail, dayIndex, sky, isAnimated, onStepPres
 
   return (
     <View style={styles.page}>
-      <View style={[styles.header, { backgroundColor: zenithColor }]}>
-        <SkyHeading
-          caption={`Day ${dayIndex} · ${getProgressLabel(sceneId, trail)}`}
-          sky={sky}
-          skyState={skyState}
-          isFocused={isAnimated}
-        >
-          <Typography variant="title" level={1} style={{ color: skyState.palette.textColor }}>
-            {title}
-          </Typography>
-        </SkyHeading>
-      </View>
-      <View testID="trail-map" style={styles.viewport} onLayout={measureViewport}>
+      <SceneHeading
+        caption={`Day ${dayIndex} · ${getProgressLabel(sceneId, trail)}`}
+        sky={sky}
+        skyState={skyState}
+        textColor={colors.text}
+      >
+        <Typography variant="title" level={1}>
+          {title}
+        </Typography>
+      </SceneHeading>
+      <View
+        testID="trail-map"
+        style={[styles.viewport, !viewport && { backgroundColor: skyState.palette.sky[0] }]}
+        onLayout={measureViewport}
+      >
         {viewport ? (
           <MapPainting
             sceneId={sceneId}
@@ -53,11 +56,11 @@ export default memo(TrailMap);
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
-  header: {
-    borderBottomLeftRadius: radii.xl,
-    borderBottomRightRadius: radii.xl,
-    paddingBottom: spacing.md,
-    zIndex: 1,
+  viewport: {
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+    flex: 1,
+    marginTop: spacing.md,
+    overflow: "hidden",
   },
-  viewport: { flex: 1, marginTop: -radii.xl, overflow: "hidden" },
 });

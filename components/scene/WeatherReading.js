@@ -30,10 +30,9 @@ function getSymbol({ sun, palette }) {
   return { name: "Clear", Icon: isDaytime ? Sun : Moon };
 }
 
-export default function WeatherReading({ skyState, tempC, temperatureUnit }) {
+export default function WeatherReading({ skyState, tempC, temperatureUnit, color }) {
   const { name, Icon } = getSymbol(skyState);
   const temperature = formatTemperature(tempC, temperatureUnit);
-  const color = skyState.palette.textColor;
   return (
     <View accessible role="img" aria-label={`${name}, ${temperature}`} style={styles.reading}>
       <Icon color={color} size={spacing.lg} />

@@ -9,7 +9,6 @@ import {
   drawRepeated,
   transformPath,
 } from "../geometry/index.js";
-
 import { createShade, createWindows } from "../sprites/index.js";
 
 export const HOUSE_WIDTH = 32;

@@ -6,7 +6,7 @@ export default {
     { dayIndex: 7, name: "Harbour Row", labelPoint: [76, 136] },
     { dayIndex: 15, name: "Shell Beach", labelPoint: [256, 98] },
     { dayIndex: 20, name: "Marram Dunes", labelPoint: [104, 92] },
-    { dayIndex: 25, name: "Painted Huts", labelPoint: [46, -12] },
+    { dayIndex: 25, name: "Painted Huts", labelPoint: [54, -12] },
     { dayIndex: 32, name: "Seal Point", labelPoint: [346, 72] },
     { dayIndex: 38, name: "Barley Down", labelPoint: [96, 20] },
     { dayIndex: 43, name: "White Mill", labelPoint: [46, 92] },

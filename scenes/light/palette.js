@@ -60,7 +60,11 @@ export function createPalette({ elevation, lampsOn, conditions }) {
     gamma: light.gamma,
     haze: applyWeather(light.haze),
     hazeDensity: 1 + 0.3 * overcast + (conditions.hasFog ? 1.2 : 0),
-    cloud: applyWeather(light.cloud),
+    cloud: mixColors(
+      light.cloud,
+      mixColors(sky[0], "#f0f4ff", lerp(0.18, 0.65, daylight)),
+      overcast,
+    ),
     starOpacity: inverseLerp(-2, -11, elevation) * (1 - overcast),
     conditions,
     lampsOn,

@@ -6,12 +6,15 @@ const DARK_TEXT_COLOR = "#0a1230";
 // WCAG asks for 4.5. The margin covers glows and precipitation that pass under the text.
 const TARGET_CONTRAST = 5.6;
 
-/** The text colour whose lowest contrast against `backgrounds` is the higher. */
+// A mid-tone sky keeps more of its colour when it is darkened than when it is lightened.
+const LIGHT_TEXT_BIAS = 1.4;
+
+/** The text colour that suits all of `backgrounds` best. */
 export function chooseTextColor(backgrounds) {
   const [lightContrast, darkContrast] = [LIGHT_TEXT_COLOR, DARK_TEXT_COLOR].map((textColor) =>
     Math.min(...backgrounds.map((background) => getContrastRatio(textColor, background))),
   );
-  return lightContrast >= darkContrast ? LIGHT_TEXT_COLOR : DARK_TEXT_COLOR;
+  return lightContrast * LIGHT_TEXT_BIAS >= darkContrast ? LIGHT_TEXT_COLOR : DARK_TEXT_COLOR;
 }
 
 /** Darkens or lightens `background` just enough for `textColor` to be read on it. */

@@ -1,4 +1,4 @@
-import { useCallback, useState } from "react";
+import { useCallback, useDeferredValue, useState } from "react";
 import { Animated } from "react-native";
 import { useIsMotionReduced } from "../../../context/AppearanceContext";
 import { motion } from "../../../src/design";
@@ -7,6 +7,8 @@ import Painting from "./Painting";
 /** A `Painting` that stays transparent while its layers mount, then fades in. */
 export default function FadingPainting(props) {
   const isMotionReduced = useIsMotionReduced();
+  // False at first, so that the painting mounts in a render that input can interrupt.
+  const isMounted = useDeferredValue(true, false);
   const [opacity] = useState(() => new Animated.Value(0));
   const revealPainting = useCallback(() => {
     Animated.timing(opacity, {
@@ -17,8 +19,8 @@ export default function FadingPainting(props) {
   }, [opacity, isMotionReduced]);
 
   return (
-    <Animated.View testID="painting" style={{ opacity }}>
-      <Painting {...props} onReady={revealPainting} />
+    <Animated.View testID="painting" style={{ height: props.frame.height, opacity }}>
+      {isMounted ? <Painting {...props} onReady={revealPainting} /> : null}
     </Animated.View>
   );
 }

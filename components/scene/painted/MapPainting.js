@@ -2,7 +2,6 @@ import { useDeferredValue, useEffect, useMemo, useRef } from "react";
 import { ScrollView } from "react-native";
 import { getMapFrame } from "../../../scenes/layout/cameras";
 import { getScene } from "../../../scenes/registry";
-import { radii } from "../../../src/design";
 import FadingPainting from "./FadingPainting";
 import LandmarkLabels from "./LandmarkLabels";
 import Legend from "./Legend";
@@ -48,6 +47,7 @@ export default function MapPainting({
       <ScrollView
         ref={scrollRef}
         bounces={false}
+        tabIndex={buttonTrail ? undefined : 0}
         style={{ backgroundColor: skyState.palette.sky[0] }}
         showsVerticalScrollIndicator={false}
         onContentSizeChange={scrollToWalker}
@@ -57,7 +57,7 @@ export default function MapPainting({
           frame={frame}
           skyState={skyState}
           trail={trail}
-          zenithY={radii.xl}
+
           isMoving={isMoving}
         >
           <LandmarkLabels frame={frame} lampsOn={skyState.palette.lampsOn} />

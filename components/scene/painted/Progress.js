@@ -2,7 +2,6 @@ import { memo } from "react";
 import { paintSkyLanterns } from "../../../scenes/figures/arrival";
 import { paintSteps } from "../../../scenes/figures/markers";
 import { shadeShapes } from "../../../scenes/light/materials";
-
 import Drawing from "./Drawing";
 import Walker from "./Walker";
 

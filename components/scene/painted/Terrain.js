@@ -1,7 +1,6 @@
 import { memo, startTransition, useEffect, useState } from "react";
 import { shadeShapes } from "../../../scenes/light/materials";
 import { paintLayer } from "../../../scenes/painting/paintLayer";
-
 import Drawing from "./Drawing";
 
 const Layer = memo(function Layer({

@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from "react";
+import { useDeferredValue, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 import { useIsMotionReduced } from "../../../context/AppearanceContext";
 
@@ -14,5 +14,6 @@ export function useIsMoving(isAnimated) {
     () => AppState.currentState === "background",
   );
   const isMotionReduced = useIsMotionReduced();
-  return Boolean(isAnimated) && !isInBackground && !isMotionReduced;
+  // Deferred, so that a change of tab is painted before either scene renders again.
+  return useDeferredValue(Boolean(isAnimated) && !isInBackground && !isMotionReduced);
 }

@@ -1,26 +1,27 @@
-import { StatusBar } from "expo-status-bar";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { LIGHT_TEXT_COLOR } from "../../scenes/light/textContrast";
 import { spacing } from "../../src/design";
 import { Typography } from "../ui";
 import WeatherReading from "./WeatherReading";
 
 /** The heading in `children` and a `caption` with the weather, under the status bar. */
-export default function SkyHeading({ caption, sky, skyState, isFocused, onLayout, children }) {
+export default function SceneHeading({ caption, sky, skyState, textColor, onLayout, children }) {
   const insets = useSafeAreaInsets();
-  const { textColor } = skyState.palette;
   const tempC = sky?.weather?.tempC;
   return (
     <View style={[styles.heading, { paddingTop: insets.top + spacing.md }]} onLayout={onLayout}>
-      {isFocused ? <StatusBar style={textColor === LIGHT_TEXT_COLOR ? "light" : "dark"} /> : null}
       {children}
       <View style={styles.caption}>
         <Typography variant="label" style={[styles.captionText, { color: textColor }]}>
           {caption}
         </Typography>
         {Number.isFinite(tempC) ? (
-          <WeatherReading skyState={skyState} tempC={tempC} temperatureUnit={sky.temperatureUnit} />
+          <WeatherReading
+            color={textColor}
+            skyState={skyState}
+            tempC={tempC}
+            temperatureUnit={sky.temperatureUnit}
+          />
         ) : null}
       </View>
     </View>
