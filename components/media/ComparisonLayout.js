@@ -65,7 +65,7 @@ export default function ComparisonLayout() {
         isStretched
         onChange={controller.setMode}
       />
-      <FittedFrame minHeight={320}>
+      <FittedFrame>
         {({ width }) => (
           <>
             <CompareSlider

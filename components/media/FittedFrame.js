@@ -8,7 +8,7 @@ import { fitSize, PHOTO_ASPECT_RATIO } from "../../rules/media/dimensions";
  */
 export default function FittedFrame({
   aspectRatio = PHOTO_ASPECT_RATIO,
-  minHeight = 240,
+  minHeight = 216,
   style,
   children,
 }) {

@@ -35,7 +35,7 @@ function PostcardBrowser() {
       <ChallengePicker {...controller.challengeChoice} />
       <TemplatePicker value={postcard.template} onChange={controller.selectTemplate} />
       <View style={styles.preview}>
-        <FittedFrame aspectRatio={CARD_WIDTH / CARD_HEIGHT} minHeight={300} style={styles.card}>
+        <FittedFrame aspectRatio={CARD_WIDTH / CARD_HEIGHT} style={styles.card}>
           {({ width }) => (
             <Postcard postcard={postcard} sceneId={challenge.sceneId} width={width} />
           )}

@@ -70,7 +70,7 @@ export default function CameraPanel({
             />
           ) : null}
         </View>
-        <FittedFrame minHeight={200} style={frameStyles.frame}>
+        <FittedFrame style={frameStyles.frame}>
           <Viewfinder
             ref={viewfinderRef}
             facing={facing}

@@ -49,7 +49,7 @@ export default function ComparisonCard({
         <ListRow
           icon={ChevronsLeftRight}
           label="Then and now"
-          value={formatInterval(comparison)}
+          description={formatInterval(comparison)}
           onPress={onOpenComparison}
         />
       </View>
@@ -57,7 +57,7 @@ export default function ComparisonCard({
         <ListRow
           icon={Play}
           label="Flip-book"
-          value={formatCount(photoCount, "photo")}
+          description={formatCount(photoCount, "photo")}
           onPress={onOpenFlipBook}
         />
       ) : null}

@@ -34,7 +34,7 @@ export default function EmptyTimeline({ sceneId, onAdd }) {
       </Typography>
       <Typography tone="textMuted" align="center">
         {onAdd
-          ? "Take a photo or a short clip to look back on. It stays private in Cairnlight and never joins your gallery."
+          ? "Take a photo or a short clip to look back on. It never joins your gallery."
           : "No photos or clips were saved during this challenge."}
       </Typography>
       {onAdd ? (
@@ -45,7 +45,7 @@ export default function EmptyTimeline({ sceneId, onAdd }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, gap: spacing.md, justifyContent: "center", padding: spacing.lg },
-  prints: { flexDirection: "row", justifyContent: "center", marginBottom: spacing.xxl },
+  panel: { flexGrow: 1, gap: spacing.md, justifyContent: "center", paddingHorizontal: spacing.xs },
+  prints: { flexDirection: "row", justifyContent: "center", marginBottom: spacing.lg },
   button: { marginTop: spacing.md },
 });

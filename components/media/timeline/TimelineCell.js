@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useThemedStyles } from "../../../context/AppearanceContext";
-import { spacing, textStyles } from "../../../src/design";
+import { spacing } from "../../../src/design";
 import { Typography } from "../../ui";
 import { formatDayTitle, formatShortDate } from "../mediaLabels";
 import Thumbnail from "../Thumbnail";
@@ -13,7 +13,7 @@ function TimelineCell({ item, hasTitle, onPress }) {
   const styles = useThemedStyles(buildStyles);
   return (
     <View style={styles.cell}>
-      <View aria-hidden style={styles.titleRow}>
+      <View aria-hidden style={styles.titles}>
         {hasTitle ? (
           <Typography variant="label">{formatDayTitle(item)}</Typography>
         ) : (
@@ -41,15 +41,7 @@ function buildStyles(colors) {
       paddingTop: spacing.md,
       width: `${100 / COLUMN_COUNT}%`,
     },
-    titleRow: {
-      alignContent: "center",
-      alignItems: "baseline",
-      flexDirection: "row",
-      flexWrap: "wrap",
-      justifyContent: "space-between",
-      minHeight: textStyles.label.lineHeight,
-      paddingHorizontal: spacing.xs,
-    },
-    line: { backgroundColor: colors.border, flex: 1, height: 2 },
+    titles: { paddingHorizontal: spacing.xs },
+    line: { backgroundColor: colors.border, height: 2, marginBottom: spacing.xs },
   });
 }
