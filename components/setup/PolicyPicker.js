@@ -41,7 +41,7 @@ export default function PolicyPicker({
             key={option}
             label={`${name}. ${description}`}
             isSelected={isSelected}
-            picture={<PolicyVignette policy={option} height={88} />}
+            picture={<PolicyVignette policy={option} height={76} />}
             footer={isSelected && option === "grace" ? allowancePicker : null}
             onPress={() => onSelectPolicy(option)}
           >
