@@ -1,3 +1,4 @@
+import { logError } from "../services/logError";
 import StorageError from "./StorageError";
 
 // Long enough for the previous document to release the lock during a reload.
@@ -19,4 +20,6 @@ export async function acquireStorageLock() {
       });
   });
   hasLock = true;
+  // Without this, a browser that is short of space may evict the database and the media.
+  navigator.storage.persist().catch(logError);
 }

@@ -2,12 +2,14 @@ import { StyleSheet, View } from "react-native";
 import { listMissionAmounts, sumAmounts } from "../../rules/challenge/amounts";
 import { spacing } from "../../src/design";
 import MissionRow from "./MissionRow";
+import TickableRow from "./TickableRow";
 
-export default function Checklist({ date, missions, tickedIds, amounts, ...rowProps }) {
+export default function Checklist({ date, missions, tickedIds, amounts, isReadOnly, ...rowProps }) {
+  const Row = isReadOnly ? MissionRow : TickableRow;
   return (
     <View style={styles.list}>
       {missions.map((mission) => (
-        <MissionRow
+        <Row
           key={mission.id}
           {...rowProps}
           mission={mission}

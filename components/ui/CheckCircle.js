@@ -4,11 +4,11 @@ import { useColors, useThemedStyles } from "../../context/AppearanceContext";
 import { radii } from "../../src/design";
 
 /** The visual state of a checkbox or radio. The enclosing control carries the role. */
-export default function CheckCircle({ isChecked }) {
+export default function CheckCircle({ isChecked, isReadOnly = false }) {
   const colors = useColors();
   const styles = useThemedStyles(buildStyles);
   return (
-    <View style={[styles.circle, isChecked && styles.checked]}>
+    <View style={[styles.circle, isReadOnly && styles.readOnly, isChecked && styles.checked]}>
       {isChecked ? <Check color={colors.onSage} size={16} strokeWidth={3} /> : null}
     </View>
   );
@@ -25,6 +25,7 @@ function buildStyles(colors) {
       justifyContent: "center",
       width: 28,
     },
+    readOnly: { backgroundColor: colors.control, borderColor: colors.control },
     checked: { backgroundColor: colors.sage, borderColor: colors.sage },
   });
 }
