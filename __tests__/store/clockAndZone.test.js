@@ -1,9 +1,9 @@
+import { markDates } from "../../store/journey/dateMarkThunks";
 import {
   selectTickedMissionIds,
   selectTickRefusal,
   selectUnshownMisses,
 } from "../../store/journey/selectors";
-import { markDates } from "../../store/journey/dateMarkThunks";
 import { createTestRuntime } from "../../test/testRuntime";
 
 test("the day turns at midnight with nothing ticked", async () => {
