@@ -1,3 +1,4 @@
+const { availableParallelism } = require("node:os");
 const { defineConfig } = require("@playwright/test");
 const { BACKEND_PORT, DEV_PORT, DEV_URL, RELEASE_PORT } = require("./e2e/support/ports");
 const { getLaunchOptions } = require("./scripts/chromium.cjs");
@@ -12,6 +13,7 @@ function createStaticServer(directory, port) {
 module.exports = defineConfig({
   testDir: "e2e",
   fullyParallel: true,
+  workers: Math.max(2, Math.floor(availableParallelism() * 0.75)),
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   timeout: 90_000,

@@ -15,7 +15,8 @@ export const test = base.extend({
 });
 
 export async function expectNoAxeViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // The app has no frames, so the extra page that the default mode opens for them is skipped.
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   const summaries = violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html }) => `${id}: ${html}`),
   );

@@ -1,4 +1,4 @@
-// Checks the output of `npm run build` through its source maps.
+// Checks release bundles in dist/ through their source maps. Arguments name the platforms.
 import assert from "node:assert/strict";
 import fs from "node:fs";
 import path from "node:path";
@@ -12,7 +12,9 @@ function listBundledSources(platform) {
     .flatMap((name) => JSON.parse(fs.readFileSync(path.join(directory, name), "utf8")).sources);
 }
 
-for (const platform of ["web", "ios", "android"]) {
+const platforms = process.argv.length > 2 ? process.argv.slice(2) : ["web"];
+
+for (const platform of platforms) {
   test(`the ${platform} release bundle holds no development or test module`, () => {
     const sources = listBundledSources(platform);
     assert.ok(sources.includes("/shell/Root.js"), "source maps must list the app's modules");
