@@ -9,11 +9,11 @@ export const PRIVACY_SECTIONS = [
   },
   {
     title: "Health",
-    text: "If you switch it on, Cairnlight reads today’s workouts, water and mindful minutes to suggest them against your missions. It never writes to your health store. Health readings never leave the phone and are in no copy or export; only the tick that you confirm is.",
+    text: "If you switch it on, Cairnlight reads workouts, water and mindful minutes from today and yesterday to suggest them against your missions. It never writes to your health store. Health readings never leave the phone and are in no copy or export; only the tick that you confirm is.",
   },
   {
     title: "Weather",
-    text: "If you choose your real sky, your position or city is rounded to about a kilometre and sent to Cairnlight’s server once an hour while the app is open, and when you change the place. The server passes it to a public forecast service, with nothing that identifies you. City search happens on the phone.",
+    text: "If you choose your real sky, your position or city is rounded to about a kilometre and sent to Cairnlight’s server once an hour while the app is open, and when you change the place. The server passes it to a public forecast service, with nothing that identifies you, and keeps that forecast for about a day. City search happens on the phone.",
   },
   {
     title: "The cloud copy",

@@ -1,5 +1,5 @@
 /** The columns of each journey table, parents first. Column names equal record field names. */
-export const TABLE_COLUMNS = {
+const TABLE_COLUMNS = {
   challenges: [
     "id",
     "title",

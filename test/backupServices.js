@@ -30,7 +30,7 @@ export function createMemorySecretStore(initialSecrets = []) {
 }
 
 /** `pickFile` resolves to `pickedBytes`. `writtenBytes` is the last completed temporary file. */
-export function createMemoryDocuments() {
+function createMemoryDocuments() {
   const documents = {
     pickedBytes: null,
     writtenBytes: null,

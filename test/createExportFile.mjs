@@ -12,7 +12,7 @@ const CHILD_TABLES = [
 ];
 
 /** Converts the result of `generateJourneyRows` to a snapshot that was saved on `today`. */
-export function createSnapshot(tables, { today, bytesByPath = {} }) {
+function createSnapshot(tables, { today, bytesByPath = {} }) {
   const challenges = tables.challenges.toReversed().map((challenge) => {
     const entries = CHILD_TABLES.map((table) => [
       table,

@@ -3,7 +3,7 @@ import { createBackend } from "../services/backend";
 import { startStandInServer } from "./serverProcess.cjs";
 
 // Inside Jest's sandbox, the global is Expo's fetch over a mocked native module.
-export const nodeFetch = runInThisContext("fetch");
+const nodeFetch = runInThisContext("fetch");
 
 /** Starts the stand-in. Resolves to { backend, url, stop }, where `backend` is the real client. */
 export async function startTestBackend() {

@@ -8,7 +8,9 @@ export function formatDate(date, pattern = "d MMMM") {
 
 export function formatDateRange(firstDate, lastDate) {
   const lastText = formatDate(lastDate, "d MMM yyyy");
-  return firstDate === lastDate ? lastText : `${formatDate(firstDate, "d MMM")} to ${lastText}`;
+  if (firstDate === lastDate) return lastText;
+  const isSameYear = firstDate.slice(0, 4) === lastDate.slice(0, 4);
+  return `${formatDate(firstDate, isSameYear ? "d MMM" : "d MMM yyyy")} to ${lastText}`;
 }
 
 /** Formats `count` with its noun: "1 day", "3 days". */

@@ -1,7 +1,7 @@
 import { Redirect } from "expo-router";
 import { EditableMissionList } from "../../components/missions";
 import { PhotoSchedulePicker } from "../../components/setup";
-import { Screen } from "../../components/ui";
+import { Screen, Typography } from "../../components/ui";
 import { navigateBack } from "../../hooks/navigation";
 import { useChallengeController } from "../../hooks/useChallengeController";
 
@@ -19,6 +19,9 @@ export default function MissionsScreen() {
         {...missionList}
         footer={`Missions you add or remove count from ${isTodayDone ? "tomorrow" : "today"}. Past days stay as they are.`}
       />
+      <Typography variant="heading" level={2}>
+        Photo days
+      </Typography>
       <PhotoSchedulePicker
         schedule={challenge.photoSchedule}
         onChange={(photoSchedule) => changeChallenge({ photoSchedule })}

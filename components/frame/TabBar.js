@@ -21,37 +21,35 @@ export default function TabBar({ state, navigation, insets }) {
   const styles = useThemedStyles(buildStyles);
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {TABS.filter(({ name }) => state.routeNames.includes(name)).map(
-        ({ name, label, icon: Icon }) => {
-          const isSelected = state.routes[state.index].name === name;
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              label={label}
-              aria-selected={isSelected}
-              onPress={() => navigation.navigate(name)}
-              style={styles.tab}
+      {TABS.map(({ name, label, icon: Icon }) => {
+        const isSelected = state.routes[state.index].name === name;
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            label={label}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+              <Icon
+                color={isSelected ? colors.amber : colors.textMuted}
+                size={22}
+                strokeWidth={1.8}
+              />
+            </View>
+            <Typography
+              variant="small"
+              tone={isSelected ? "text" : "textMuted"}
+              numberOfLines={1}
+              adjustsFontSizeToFit
             >
-              <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
-                <Icon
-                  color={isSelected ? colors.amber : colors.textMuted}
-                  size={22}
-                  strokeWidth={1.8}
-                />
-              </View>
-              <Typography
-                variant="small"
-                tone={isSelected ? "text" : "textMuted"}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-              >
-                {label}
-              </Typography>
-            </Touchable>
-          );
-        },
-      )}
+              {label}
+            </Typography>
+          </Touchable>
+        );
+      })}
     </View>
   );
 }

@@ -1,17 +1,15 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useThemedStyles } from "../../context/AppearanceContext";
 import { getSceneDescription, getSceneName, resolveSceneId, SCENE_IDS } from "../../scenes/catalog";
-import { spacing } from "../../src/design";
-import { Card, CheckCircle, Touchable, Typography } from "../ui";
+import { layout, spacing } from "../../src/design";
+import { RadioCard, Typography } from "../ui";
 import { SceneStill } from "./deferred";
 
-const THUMBNAIL_HEIGHT = 148;
-const BORDER_WIDTH = 2;
+const THUMBNAIL_HEIGHT = 140;
 
-export default function ScenePicker({ sceneId, sky, onSelect }) {
-  const styles = useThemedStyles(buildStyles);
+export default function ScenePicker({ sceneId, onSelect }) {
   const [width, setWidth] = useState(0);
+  const thumbnailWidth = Math.max(0, width - 2 * layout.selectionBorder);
   return (
     <View
       role="radiogroup"
@@ -19,51 +17,27 @@ export default function ScenePicker({ sceneId, sky, onSelect }) {
       style={styles.list}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      {SCENE_IDS.map((option) => {
-        const isSelected = option === resolveSceneId(sceneId);
-        return (
-          <Card key={option} isPadded={false} style={[styles.card, isSelected && styles.selected]}>
-            <Touchable
-              role="radio"
-              label={getSceneName(option)}
-              aria-checked={isSelected}
-              onPress={() => onSelect(option)}
-            >
-              <SceneStill
-                sceneId={option}
-                sky={sky}
-                width={Math.max(0, width - 2 * BORDER_WIDTH)}
-                height={THUMBNAIL_HEIGHT}
-              />
-              <View style={styles.summary}>
-                <View style={styles.texts}>
-                  <Typography variant="heading">{getSceneName(option)}</Typography>
-                  <Typography variant="detail" tone="textMuted">
-                    {getSceneDescription(option)}
-                  </Typography>
-                </View>
-                <CheckCircle isChecked={isSelected} />
-              </View>
-            </Touchable>
-          </Card>
-        );
-      })}
+      {SCENE_IDS.map((option) => (
+        <RadioCard
+          key={option}
+          label={getSceneName(option)}
+          isSelected={option === resolveSceneId(sceneId)}
+          picture={<SceneStill sceneId={option} width={thumbnailWidth} height={THUMBNAIL_HEIGHT} />}
+          onPress={() => onSelect(option)}
+        >
+          <View style={styles.texts}>
+            <Typography variant="heading">{getSceneName(option)}</Typography>
+            <Typography variant="detail" tone="textMuted">
+              {getSceneDescription(option)}
+            </Typography>
+          </View>
+        </RadioCard>
+      ))}
     </View>
   );
 }
 
-function buildStyles(colors) {
-  return StyleSheet.create({
-    list: { gap: spacing.md },
-    card: { borderColor: colors.card, borderWidth: BORDER_WIDTH, overflow: "hidden" },
-    selected: { borderColor: colors.sage },
-    summary: {
-      alignItems: "center",
-      flexDirection: "row",
-      gap: spacing.md,
-      paddingHorizontal: spacing.md,
-      paddingVertical: spacing.sm,
-    },
-    texts: { flex: 1 },
-  });
-}
+const styles = StyleSheet.create({
+  list: { gap: spacing.md },
+  texts: { flex: 1 },
+});

@@ -21,18 +21,22 @@ export default function ListRow({
     <>
       {Icon ? <Icon color={colors.textMuted} size={layout.iconSize} /> : null}
       <View style={styles.texts}>
-        <Typography variant="bodyStrong">{label}</Typography>
+        <View style={styles.firstLine}>
+          <Typography variant="bodyStrong" style={styles.shrinkable}>
+            {label}
+          </Typography>
+          {value ? (
+            <Typography variant="detail" tone="textMuted" style={styles.shrinkable}>
+              {value}
+            </Typography>
+          ) : null}
+        </View>
         {description ? (
           <Typography variant="detail" tone="textMuted">
             {description}
           </Typography>
         ) : null}
       </View>
-      {value ? (
-        <Typography variant="detail" tone="textMuted" align="right" style={styles.value}>
-          {value}
-        </Typography>
-      ) : null}
       {accessory ?? chevron}
     </>
   );
@@ -60,5 +64,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1 },
-  value: { maxWidth: "45%" },
+  firstLine: {
+    alignItems: "center",
+    columnGap: spacing.md,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+  },
+  shrinkable: { flexShrink: 1, maxWidth: "100%" },
 });

@@ -4,7 +4,7 @@ import { addDays, countDaysBetween, getLaterDate } from "../dates.js";
 const MAX_DAYS_BEFORE_START = 2;
 
 /** Returns true if `today` is too far before `startDate` for a time zone change to explain. */
-export function isClockBeforeStart(startDate, today) {
+function isClockBeforeStart(startDate, today) {
   return countDaysBetween(today, startDate) > MAX_DAYS_BEFORE_START;
 }
 

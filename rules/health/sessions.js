@@ -12,7 +12,7 @@ function sortByStart(sessions) {
 }
 
 /** Sums the minutes of `sessions`, counting time that several of them cover only once. */
-export function sumSessionMinutes(sessions) {
+function sumSessionMinutes(sessions) {
   let totalMinutes = 0;
   let coveredUntil = -Infinity;
   for (const { start, end, value } of sortByStart(sessions).map(toInterval)) {

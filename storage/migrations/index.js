@@ -4,7 +4,7 @@ import createJourneyTables from "./001-journey-tables";
 // Append only. Migration N takes `PRAGMA user_version` from N - 1 to N.
 const MIGRATIONS = [createJourneyTables];
 
-export const SCHEMA_VERSION = MIGRATIONS.length;
+const SCHEMA_VERSION = MIGRATIONS.length;
 
 export async function migrateDatabase(connection) {
   const { user_version: storedVersion } = await connection.getFirstAsync("PRAGMA user_version");
