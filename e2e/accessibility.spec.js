@@ -42,7 +42,8 @@ test("Escape closes a sheet and returns the focus", async ({ app, page }) => {
   await app.openApp({ journey: { dayIndex: 1 } });
   const openButton = app.getButton("Log an amount: Read ten pages");
   await openButton.press("Enter");
-  await expect(app.getDialog()).toBeVisible();
+  // The modal attaches its Escape listener in the same effect pass that moves the focus into it.
+  await expect(page.locator('[role="dialog"]:focus-within')).toBeVisible();
 
   await page.keyboard.press("Escape");
 
