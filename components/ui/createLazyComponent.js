@@ -35,6 +35,5 @@ export function createLazyComponent(importModule, exportName = "default", { dela
     return <Component {...props} />;
   }
 
-  LazyComponent.preload = loadModule;
   return LazyComponent;
 }
