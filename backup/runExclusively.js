@@ -4,7 +4,6 @@ import { MutationObserver } from "@tanstack/react-query";
 export async function runExclusively(queryClient, task) {
   const observer = new MutationObserver(queryClient, {
     mutationFn: task,
-    networkMode: "always",
     scope: { id: "backup" },
   });
   try {

@@ -1,3 +1,4 @@
+import { runWithTimeout } from "../utils/runWithTimeout";
 import BackendError from "./BackendError";
 
 const TIMEOUT_MS = 15_000;
@@ -29,20 +30,6 @@ async function readError(response) {
   });
 }
 
-/** Rejects after TIMEOUT_MS, whether or not `runTask` reacts to its abort signal. */
-function runWithTimeout(runTask) {
-  const controller = new AbortController();
-  return new Promise((resolve, reject) => {
-    const timeoutId = setTimeout(() => {
-      reject(new Error(`No complete response within ${TIMEOUT_MS} ms`));
-      controller.abort();
-    }, TIMEOUT_MS);
-    runTask(controller.signal)
-      .finally(() => clearTimeout(timeoutId))
-      .then(resolve, reject);
-  });
-}
-
 /**
  * Returns `sendRequest(path, requestInit, readBody)`, which resolves to `readBody(response)` and
  * rejects only with a BackendError. The timeout covers `readBody`.
@@ -60,7 +47,7 @@ export function createTransport(baseUrl, fetch) {
         });
         if (!response.ok) throw await readError(response);
         return readBody(response);
-      });
+      }, TIMEOUT_MS);
     } catch (cause) {
       if (cause instanceof BackendError) throw cause;
       throw new BackendError("unreachable", cause.message, { cause });

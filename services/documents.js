@@ -1,5 +1,6 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File, FileMode, Paths } from "expo-file-system";
+import { File, Paths } from "expo-file-system";
+import { readFileChunk } from "./readFileChunk";
 
 /** Files that enter and leave the app. Neither direction holds a whole file in memory. */
 export const documents = {
@@ -8,17 +9,10 @@ export const documents = {
     const { assets, canceled } = await getDocumentAsync({ copyToCacheDirectory: true });
     if (canceled) return null;
     const cachedFile = new File(assets[0].uri);
-    const handle = cachedFile.open(FileMode.ReadOnly);
     return {
-      size: handle.size,
-      async readChunk(offset, length) {
-        handle.offset = offset;
-        return handle.readBytes(length);
-      },
-      release() {
-        handle.close();
-        cachedFile.delete();
-      },
+      size: cachedFile.size,
+      readChunk: async (offset, length) => readFileChunk(cachedFile, offset, length),
+      release: () => cachedFile.delete(),
     };
   },
 

@@ -1,4 +1,5 @@
 import { getDocumentAsync } from "expo-document-picker";
+import { readFileChunk } from "./readFileChunk";
 
 /** The interface of documents.js over blobs. */
 export const documents = {
@@ -8,8 +9,7 @@ export const documents = {
     const [{ file, uri }] = assets;
     return {
       size: file.size,
-      readChunk: async (offset, length) =>
-        new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+      readChunk: (offset, length) => readFileChunk(file, offset, length),
       release: () => URL.revokeObjectURL(uri),
     };
   },

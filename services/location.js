@@ -1,3 +1,5 @@
+import { runWithTimeout } from "../utils/runWithTimeout";
+
 const MAX_POSITION_AGE_MS = 60 * 60 * 1000;
 const POSITION_TIMEOUT_MS = 15_000;
 
@@ -26,13 +28,7 @@ export const location = {
     const Location = await importLibrary();
     if (!(await Location.getForegroundPermissionsAsync()).granted) return null;
     // expo-location has no timeout option, and a fix can take indefinitely long indoors.
-    const { coords } = await new Promise((resolve, reject) => {
-      setTimeout(
-        () => reject(new Error(`No position within ${POSITION_TIMEOUT_MS} ms`)),
-        POSITION_TIMEOUT_MS,
-      );
-      readPosition().then(resolve, reject);
-    });
+    const { coords } = await runWithTimeout(readPosition, POSITION_TIMEOUT_MS);
     return { lat: coords.latitude, lon: coords.longitude };
   },
 };

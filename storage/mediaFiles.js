@@ -7,12 +7,12 @@ function getFile(path) {
   return new File(Paths.document, validateMediaPath(path));
 }
 
-function getDirectory() {
-  return new Directory(Paths.document, MEDIA_DIRECTORY);
+function createDirectory() {
+  new Directory(Paths.document, MEDIA_DIRECTORY).create({ idempotent: true });
 }
 
 async function moveFile(source, path) {
-  getDirectory().create({ idempotent: true });
+  createDirectory();
   await source.move(getFile(path), { overwrite: true });
 }
 
@@ -50,17 +50,12 @@ export const mediaFiles = {
 
   /** Copies the local file at `uri` to `path`. */
   async copyFile(uri, path) {
-    getDirectory().create({ idempotent: true });
+    createDirectory();
     await new File(uri).copy(getFile(path));
   },
 
   async deleteFile(path) {
     const file = getFile(path);
     if (file.exists) file.delete();
-  },
-
-  async listPaths() {
-    const directory = getDirectory();
-    return directory.exists ? directory.list().map(({ name }) => `${MEDIA_DIRECTORY}/${name}`) : [];
   },
 };

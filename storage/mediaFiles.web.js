@@ -1,4 +1,5 @@
-import { createStore, del, get, keys, set } from "idb-keyval";
+import { createStore, del, get, set } from "idb-keyval";
+import { readFileChunk } from "../services/readFileChunk";
 import { validateMediaPath } from "./mediaPaths";
 
 // Safari plays a blob only if it has a MIME type.
@@ -43,7 +44,7 @@ export const mediaFiles = {
   async readChunk(path, offset, length) {
     const blob = await readBlob(path);
     if (!blob) throw new Error(`path "${path}" does not exist`);
-    return new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
+    return readFileChunk(blob, offset, length);
   },
 
   async createWriter(path) {
@@ -70,6 +71,4 @@ export const mediaFiles = {
     await del(validateMediaPath(path), blobStore);
     revokeObjectUrl(path);
   },
-
-  listPaths: () => keys(blobStore),
 };

@@ -7,10 +7,6 @@ export async function readMediaRecords(connection, challengeId) {
   return { items, postcards };
 }
 
-export function deleteMediaRow(connection, id) {
-  return connection.runAsync("DELETE FROM media WHERE id = ?", [id]);
-}
-
 // pendingFiles lists the paths that may have a file but no media row, during a save or a delete.
 export function insertPendingPaths(connection, paths) {
   return connection.runAsync("INSERT OR IGNORE INTO pendingFiles SELECT value FROM json_each(?)", [

@@ -16,11 +16,11 @@ afterEach(async () => {
 
 test("a path exists only after its writer commits", async () => {
   const writer = await writeChunks([1, 2]);
-  expect(await mediaFiles.listPaths()).toEqual([]);
+  expect(await mediaFiles.getSize(PATH)).toBeNull();
 
   await writer.commit();
 
-  expect(await mediaFiles.listPaths()).toEqual([PATH]);
+  expect(await mediaFiles.getSize(PATH)).toBe(2);
 });
 
 test("a read past the end returns the remaining bytes", async () => {

@@ -16,7 +16,6 @@ function createFileReader(client, queryClient) {
         queryKey: ["backup", "chunk", client.getMediaId(file), chunkIndex],
         queryFn: () => client.getChunk(file, chunkIndex),
         gcTime: 0,
-        networkMode: "always",
         retry: (retryCount, { code }) =>
           retryCount < MAX_RETRY_COUNT && TRANSIENT_ERROR_CODES.includes(code),
       });

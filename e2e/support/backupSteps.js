@@ -2,6 +2,7 @@ import { createHash } from "node:crypto";
 import fs from "node:fs";
 import { expect } from "@playwright/test";
 import AppDriver from "./AppDriver";
+import { listStoredPaths } from "./mediaActions";
 
 export const SAVED_ON = "2027-01-23";
 export const TITLE = "My spring seventy-five";
@@ -73,14 +74,15 @@ export function readKeychain({ page }) {
 }
 
 export async function expectSampleMedia({ page }) {
-  const entries = await page.evaluate(async () => {
+  const storedPaths = await listStoredPaths(page);
+  const entries = await page.evaluate((paths) => {
     const { mediaFiles } = globalThis.cairnlightDev.services;
     const hashFile = async (path) => {
       const bytes = await mediaFiles.readChunk(path, 0, await mediaFiles.getSize(path));
       return [path, [...new Uint8Array(await crypto.subtle.digest("SHA-256", bytes))]];
     };
-    return Promise.all((await mediaFiles.listPaths()).map(hashFile));
-  });
+    return Promise.all(paths.map(hashFile));
+  }, storedPaths);
   const expectedEntries = Object.entries(BYTES_BY_PATH).map(([path, bytes]) => [
     path,
     [...createHash("sha256").update(bytes).digest()],

@@ -23,15 +23,23 @@ export async function addFile(app, file) {
   await saveDraft(app);
 }
 
+/** Lists the keys of the IndexedDB store in storage/mediaFiles.web.js. */
 export function listStoredPaths(page) {
-  return page.evaluate(() => globalThis.cairnlightDev.services.mediaFiles.listPaths());
+  return page.evaluate(async () => {
+    const getResult = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    // The first read creates the store.
+    await globalThis.cairnlightDev.services.mediaFiles.getSize("media/absent.jpg");
+    const database = await getResult(indexedDB.open("cairnlight-media"));
+    return getResult(database.transaction("files").objectStore("files").getAllKeys());
+  });
 }
 
-export function deleteStoredFiles(page) {
-  return page.evaluate(async () => {
-    const { mediaFiles } = globalThis.cairnlightDev.services;
-    await Promise.all((await mediaFiles.listPaths()).map(mediaFiles.deleteFile));
-  });
+export async function deleteStoredFiles(page) {
+  await page.evaluate(
+    (paths) => Promise.all(paths.map(globalThis.cairnlightDev.services.mediaFiles.deleteFile)),
+    await listStoredPaths(page),
+  );
 }
 
 /** The [red, green, blue] of a decoded `png` at fractions of its width and height. */

@@ -10,7 +10,6 @@ export function useBackupTask(task) {
   const [percentage, setPercentage] = useState(null);
   const { error, isPending, mutate, reset } = useMutation({
     mutationFn: async () => task({ engine: await loadBackupEngine(), onProgress: setPercentage }),
-    networkMode: "always",
     onError: (taskError) => logError(taskError),
     onSettled: () => setPercentage(null),
   });

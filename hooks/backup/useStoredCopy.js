@@ -21,7 +21,6 @@ export function useStoredCopy() {
     },
     enabled: backend !== null,
     gcTime: 0,
-    networkMode: "always",
     refetchInterval: ({ state }) => (state.data ? false : POLL_INTERVAL_MS),
     retry: false,
   });

@@ -1,6 +1,7 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { createVideoPlayer } from "expo-video";
 import { limitSize } from "../../rules/media/dimensions";
+import { runWithTimeout } from "../../utils/runWithTimeout";
 import { CLIP_LOAD_TIMEOUT_MS, JPEG_QUALITY } from "./codecSettings";
 
 async function renderImage(context) {
@@ -35,25 +36,20 @@ export async function encodeJpegs(uri, maxEdges) {
 }
 
 function loadDuration(player, uri) {
-  let timeoutId;
   return new Promise((resolve, reject) => {
-    timeoutId = setTimeout(
-      () => reject(new Error(`Clip did not load within ${CLIP_LOAD_TIMEOUT_MS} ms`)),
-      CLIP_LOAD_TIMEOUT_MS,
-    );
     player.addListener("sourceLoad", ({ duration }) => resolve(duration));
     player.addListener("statusChange", ({ error }) => {
       if (error) reject(new Error(error.message));
     });
     player.replaceAsync(uri).catch(reject);
-  }).finally(() => clearTimeout(timeoutId));
+  });
 }
 
 /** Resolves to { durationSec, still }. `still` is the first frame, encoded as by `encodeJpegs`. */
 export async function readClip(uri, maxEdge) {
   const player = createVideoPlayer(null);
   try {
-    const durationSec = await loadDuration(player, uri);
+    const durationSec = await runWithTimeout(() => loadDuration(player, uri), CLIP_LOAD_TIMEOUT_MS);
     const [frame] = await player.generateThumbnailsAsync([0]);
     return { durationSec, still: await encodeJpeg(frame, maxEdge) };
   } finally {

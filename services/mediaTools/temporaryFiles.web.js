@@ -1,11 +1,12 @@
+import { readFileChunk } from "../readFileChunk";
+
 /** See temporaryFiles.js. In a browser, a temporary file is an object URL. */
 export async function openTemporaryFile(uri) {
   const response = await fetch(uri);
   const blob = await response.blob();
   return {
     size: blob.size,
-    readChunk: async (offset, length) =>
-      new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
+    readChunk: (offset, length) => readFileChunk(blob, offset, length),
   };
 }
 

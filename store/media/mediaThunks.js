@@ -1,7 +1,7 @@
 import { isPostcardRecorded } from "../../rules/media/postcards";
-import { deleteMediaRow, insertPendingPaths, readMediaRecords } from "../../storage/mediaQueries";
+import { insertPendingPaths, readMediaRecords } from "../../storage/mediaQueries";
 import { readTracedChallenge } from "../../storage/readTracedChallenge";
-import { insertRows, updateRow } from "../../storage/rows";
+import { deleteRow, insertRows, updateRow } from "../../storage/rows";
 import { commitWrite } from "../commitWrite";
 import { selectToday } from "../journey/selectors";
 import { deletePendingFiles } from "./fileCleanup";
@@ -42,7 +42,7 @@ export function deleteMedia(item) {
     const isDeleted = await dispatch(
       commitWrite({
         async write(connection) {
-          await deleteMediaRow(connection, item.id);
+          await deleteRow(connection, "media", item.id);
           await insertPendingPaths(connection, paths);
         },
         actions: [mediaDeleted(item)],
