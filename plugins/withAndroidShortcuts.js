@@ -1,6 +1,5 @@
-const fs = require("node:fs/promises");
-const path = require("node:path");
-const { AndroidConfig, withAndroidManifest, withDangerousMod } = require("expo/config-plugins");
+const { AndroidConfig, withAndroidManifest } = require("expo/config-plugins");
+const withAndroidFiles = require("./withAndroidFiles");
 
 const META_DATA_NAME = "android.app.shortcuts";
 
@@ -50,20 +49,6 @@ function buildShortcutsXml({ scheme, android }) {
 `;
 }
 
-async function writeResources(config) {
-  const resourceDirectory = path.join(config.modRequest.platformProjectRoot, "app/src/main/res");
-  const files = {
-    "xml/shortcuts.xml": buildShortcutsXml(config),
-    "values/shortcut_strings.xml": STRINGS_XML,
-  };
-  for (const [name, contents] of Object.entries(files)) {
-    const file = path.join(resourceDirectory, name);
-    await fs.mkdir(path.dirname(file), { recursive: true });
-    await fs.writeFile(file, contents);
-  }
-  return config;
-}
-
 function addMetaData(config) {
   const activity = AndroidConfig.Manifest.getMainActivityOrThrow(config.modResults);
   const otherItems = (activity["meta-data"] ?? []).filter(
@@ -78,5 +63,9 @@ function addMetaData(config) {
 
 /** Declares "Log a mission" as a launcher shortcut and as an Assistant capability. */
 module.exports = function withAndroidShortcuts(config) {
-  return withAndroidManifest(withDangerousMod(config, ["android", writeResources]), addMetaData);
+  const configWithResources = withAndroidFiles(config, {
+    "res/xml/shortcuts.xml": buildShortcutsXml(config),
+    "res/values/shortcut_strings.xml": STRINGS_XML,
+  });
+  return withAndroidManifest(configWithResources, addMetaData);
 };

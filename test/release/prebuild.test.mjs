@@ -169,6 +169,17 @@ describe("Android", () => {
     assert.match(readManifest(), /VIEW_PERMISSION_USAGE/);
   });
 
+  test("Health Connect's privacy link opens the privacy screen", () => {
+    const manifest = readManifest();
+    assert.match(manifest, /"\.HealthPrivacyActivity"[^>]*>\s*<intent-filter>\s*<[^>]+RATIONALE/);
+    assert.match(manifest, /<activity-alias [^>]*targetActivity="\.HealthPrivacyActivity"/);
+    assert.ok(manifest.lastIndexOf("<activity ") < manifest.indexOf("<activity-alias "));
+    assert.match(
+      readOutput(`${ANDROID_MAIN}/java/app/cairnlight/HealthPrivacyActivity.kt`),
+      /"cairnlight:\/\/privacy"/,
+    );
+  });
+
   test("the patch adds the time of a tap to the widget library", () => {
     const sourceDirectory = "node_modules/react-native-android-widget";
     const patchDirectory = path.join(directory, "patched");
