@@ -2,9 +2,10 @@
 module.exports = function applyMetroSettings(config) {
   // expo-sqlite loads a WebAssembly build in browsers; the city index is a .tsv asset.
   config.resolver.assetExts.push("wasm", "tsv");
-  // Inline requires defer each module's evaluation until its first use.
+  // React Native's defaults. Inline requires defer a module's evaluation until its first use, and
+  // Babel's import transform emits less code than Expo's.
   config.transformer.getTransformOptions = async () => ({
-    transform: { experimentalImportSupport: true, inlineRequires: true },
+    transform: { experimentalImportSupport: false, inlineRequires: true },
   });
   // The address is inlined into a cached transform, and Metro's cache key does not include it.
   if (process.env.EXPO_PUBLIC_BACKEND_URL)

@@ -4,8 +4,10 @@ import { logError } from "../services/logError";
 import { runAfterPaint } from "../utils/scheduling";
 import { loadFonts } from "./fonts";
 import { refreshApp, startLifecycle } from "./lifecycle";
+import { preloadModules } from "./preloadModules";
 
 async function startApp(runtimeLoader) {
+  preloadModules();
   try {
     const [runtime] = await Promise.all([runtimeLoader.loadRuntime(), loadFonts()]);
     await refreshApp(runtime);
