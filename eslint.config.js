@@ -64,6 +64,10 @@ module.exports = defineConfig([
       "import/order": ["warn", { alphabetize: { order: "asc", caseInsensitive: true } }],
       "import/no-restricted-paths": ["error", { zones: [...layerZones, ...isolatedZones] }],
       "no-restricted-imports": ["error", { paths: [...BARREL_IMPORTS, ...GESTURE_IMPORTS] }],
+      "no-restricted-properties": [
+        "error",
+        { object: "router", property: "push", message: "Use navigate: a double tap pushes twice." },
+      ],
     },
   },
   {

@@ -7,6 +7,8 @@ import { useRootController } from "../hooks/useRootController";
 
 export { CrashScreen as ErrorBoundary } from "../components/frame";
 
+const getQuestionScreenId = (name, { question = "1" }) => question;
+
 export default function RootLayout() {
   const colors = useColors();
   const { hasChallenge, hasActiveChallenge, toastMessage } = useRootController();
@@ -21,7 +23,7 @@ export default function RootLayout() {
           <Stack.Screen name="welcome" />
         </Stack.Protected>
         <Stack.Protected guard={!hasActiveChallenge}>
-          <Stack.Screen name="setup/guide" />
+          <Stack.Screen name="setup/guide" dangerouslySingular={getQuestionScreenId} />
           <Stack.Screen name="setup/policy" />
           <Stack.Screen name="setup/scene" />
         </Stack.Protected>

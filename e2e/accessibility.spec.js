@@ -17,7 +17,7 @@ for (const [groupName, runTour] of Object.entries(SCREEN_TOURS)) {
     await page.setViewportSize({ width: 320, height: 640 });
     await runTour(app, async (screenName) => {
       await page.evaluate(doubleTextSize);
-      expect.soft(await page.evaluate(listOverflowingText), screenName).toEqual([]);
+      await expect.poll(() => page.evaluate(listOverflowingText), screenName).toEqual([]);
     });
   });
 }

@@ -34,10 +34,7 @@ test("a cancelled purchase says so and stays on the paywall", async ({ app, page
 test("a double tap buys once", async ({ app, page }) => {
   await app.openApp(DAY_8);
 
-  await app.getButton(/^Continue for/).evaluate((button) => {
-    button.click();
-    button.click();
-  });
+  await app.pressButtonTwice(/^Continue for/);
 
   await expect(page.getByText("Your trail is open.")).toBeVisible();
   expect(await app.callDevApi("getDevSetting", "billingAccount")).toMatchObject({

@@ -25,10 +25,11 @@ test("closing a day moves the walker and redraws no terrain", async ({ app, page
   expect((await readTerrain()) === terrain).toBe(true);
 });
 
-test("the map opens at the walker and a tap picks the nearest step", async ({ app, page }) => {
+test("the map shows the whole trail and a tap picks the nearest step", async ({ app, page }) => {
   await app.openApp({ journey: { dayIndex: 5, sceneId: "boroughs" } });
   await app.openTab("Trail");
-  await expect(app.getButton("Day 5, today")).toBeInViewport();
+  await expect(app.getButton(/^Day 1,/)).toBeInViewport();
+  await expect(app.getButton(/^Day 75,/)).toBeInViewport();
   await waitForPainting(page);
   await expectNoAxeViolations(page);
 

@@ -24,6 +24,28 @@ test("a mission added mid-challenge appears on Today", async ({ app, page }) => 
   await expect(app.getMission("Call my sister")).toBeVisible();
 });
 
+test("closing a sheet asks before it discards typed text", async ({ app, page }) => {
+  await app.pressButton(/^Name/);
+  await page.getByRole("textbox", { name: "Challenge name" }).fill("Winter walk");
+
+  await app.pressButton("Close");
+  await expect(page.getByRole("alert")).toHaveText("This isn’t saved yet. Discard it?");
+  await app.pressButton("Discard");
+
+  await expect(app.getButton("Name, My seventy-five")).toBeVisible();
+});
+
+test("a double tap on Save adds one mission", async ({ app, page }) => {
+  await app.pressButton("Missions and photo days");
+  await app.pressButton("Add a mission");
+  await page.getByRole("textbox", { name: "Mission" }).fill("Call my sister");
+
+  await app.pressButtonTwice("Save");
+  await app.reloadApp();
+
+  await expect(app.getButton(/^Call my sister/)).toHaveCount(1);
+});
+
 test("a mission removed mid-challenge leaves Today", async ({ app, page }) => {
   await app.pressButton("Missions and photo days");
   await app.pressButton(/^Read ten pages/);

@@ -71,6 +71,20 @@ test("three spoken answers set up a challenge", async ({ app, page }) => {
   }
 });
 
+test("a double tap opens one screen", async ({ app, page }) => {
+  await app.openApp();
+  await app.pressButtonTwice("Start my challenge");
+  await getAnswerField(page).fill("floss");
+  await app.pressButtonTwice("Next");
+  await expect(page.getByText("Question 2 of 3")).toBeVisible();
+
+  await app.pressButton("Back");
+  await expect(page.getByText("Question 1 of 3")).toBeVisible();
+  await app.pressButton("Back");
+
+  await expect(app.getButton("Start my challenge")).toBeVisible();
+});
+
 test("a refused microphone is explained", async ({ app, page }) => {
   await openGuide(app, { voiceAccess: "denied" });
 

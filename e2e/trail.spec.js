@@ -23,7 +23,8 @@ test("an over-long note is neither cut nor discarded", async ({ app, page }) => 
   await app.pressButton("Add a note");
   await page.getByRole("textbox", { name: "Note" }).fill("a".repeat(5001));
 
-  await page.keyboard.press("Escape");
+  await app.pressButton("Close");
+  await app.pressButton("Keep editing");
 
   await expect(app.getDialog()).toContainText("This one is 1 over.");
 });

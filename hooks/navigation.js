@@ -6,16 +6,16 @@ export function navigateBack(fallbackHref) {
   else router.replace(fallbackHref);
 }
 
-/** Like `navigateBack`, but does nothing once the user has left the calling screen. */
-export function useCloseScreen(fallbackHref) {
-  const navigation = useNavigation();
-  return () => {
-    if (navigation.isFocused()) navigateBack(fallbackHref);
-  };
-}
-
 /** Replaces the whole stack with Today. */
 export function navigateToToday() {
   if (router.canDismiss()) router.dismissAll();
   router.replace("/");
+}
+
+/** Wraps `navigate` so that it does nothing once the user has left the calling screen. */
+export function useWhileFocused(navigate) {
+  const navigation = useNavigation();
+  return (...parameters) => {
+    if (navigation.isFocused()) navigate(...parameters);
+  };
 }

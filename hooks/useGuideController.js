@@ -49,7 +49,7 @@ export function useGuideController() {
     speech.stopSpeaking();
     // A preset brings its own photo days, and the Policy screen asks the third question again.
     const isFinished = questionNo === QUESTIONS.length || (isFirstQuestion && hasPresetMissions);
-    router.push(isFinished ? "/setup/policy" : `/setup/guide?question=${questionNo + 1}`);
+    router.navigate(isFinished ? "/setup/policy" : `/setup/guide?question=${questionNo + 1}`);
   }
 
   return {

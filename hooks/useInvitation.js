@@ -51,7 +51,7 @@ export function useInvitation() {
     id: invitation.id,
     onDismiss: dismissInvitation,
     onAccept() {
-      router.push(invitation.href);
+      router.navigate(invitation.href);
       dismissInvitation();
     },
   };

@@ -6,8 +6,7 @@ import { useServices } from "../context/ServicesContext";
 import { countCharacters, MAX_MISSION_LENGTH } from "../rules/limits";
 import { matchMissionName } from "../rules/widgets/spokenNames";
 import { selectActiveDate, selectTickRefusal } from "../store/journey/selectors";
-import { setTicks } from "../store/journey/tickThunks";
-import { toastShown } from "../store/toast/toastSlice";
+import { reportRefusal, setTicks } from "../store/journey/tickThunks";
 import { navigateToToday } from "./navigation";
 import { useAsyncAction } from "./useAsyncAction";
 import { useChecklist } from "./useChecklist";
@@ -33,11 +32,9 @@ export function useLogMissionController() {
 
   const [tickMission, isSaving] = useAsyncAction(async (missionId) => {
     haptics.playTick();
-    const result = await dispatch(
-      setTicks({ missionIds: [missionId], date, isTicked: true, source: "shortcut" }),
-    );
-    if (result.status === "refused") dispatch(toastShown(TICK_REFUSAL_MESSAGES[result.reason]));
-    if (result.status === "saved") navigateToToday();
+    const change = { missionIds: [missionId], date, isTicked: true, source: "shortcut" };
+    const { status } = await dispatch(reportRefusal(setTicks(change)));
+    if (status === "saved") navigateToToday();
   });
 
   return {

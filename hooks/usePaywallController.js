@@ -9,13 +9,13 @@ import { purchaseProduct, restorePurchases } from "../store/access/accessThunks"
 import { selectPlan } from "../store/access/selectors";
 import { selectIsChallengeActive } from "../store/journey/selectors";
 import { toastShown } from "../store/toast/toastSlice";
-import { useCloseScreen } from "./navigation";
+import { navigateBack, useWhileFocused } from "./navigation";
 import { useAsyncAction } from "./useAsyncAction";
 
 export function usePaywallController() {
   const dispatch = useDispatch();
   const { billing } = useServices();
-  const closeScreen = useCloseScreen("/");
+  const closeScreen = useWhileFocused(() => navigateBack("/"));
   const isChallengeActive = useSelector(selectIsChallengeActive);
   const [selectedId, setSelectedId] = useState(null);
   const [message, setMessage] = useState(null);

@@ -11,6 +11,6 @@ export function usePaywallPrompt(date, isDue) {
   useEffect(() => {
     if (!isDue || shownOn === date) return;
     dispatch(paywallShown(date));
-    router.push("/paywall");
+    router.navigate("/paywall");
   }, [date, dispatch, isDue, shownOn]);
 }

@@ -12,6 +12,6 @@ export function usePolicyController() {
     selectPolicy: (value) => dispatch(draftChanged({ policy: value })),
     selectAllowance: (value) => dispatch(draftChanged({ graceAllowance: value })),
     goBack: () => navigateBack("/setup/guide"),
-    goNext: () => router.push("/setup/scene"),
+    goNext: () => router.navigate("/setup/scene"),
   };
 }

@@ -27,8 +27,9 @@ export function useProgressController() {
       runs: (isCurrent ? runs.slice(0, -1) : runs).reverse(),
       challenges: isCurrent ? challenges.slice(1) : [],
       onOpenRun: (run) =>
-        router.push({ pathname: "/walk", params: { challengeId: challenge.id, run } }),
-      onOpenChallenge: (id) => router.push({ pathname: "/progress", params: { challengeId: id } }),
+        router.navigate({ pathname: "/walk", params: { challengeId: challenge.id, run } }),
+      onOpenChallenge: (id) =>
+        router.navigate({ pathname: "/progress", params: { challengeId: id } }),
     },
     walkAgain: hasActiveChallenge ? null : () => walkAgain(records),
   };

@@ -4,12 +4,12 @@ import { canRestToday, listRestDates, projectFutureDays } from "../rules/challen
 import { endRest, planRest } from "../store/journey/restThunks";
 import { selectDateMarks, selectDays, selectIsChallengeActive } from "../store/journey/selectors";
 import { toastShown } from "../store/toast/toastSlice";
-import { useCloseScreen } from "./navigation";
+import { navigateBack, useWhileFocused } from "./navigation";
 import { useCurrentMinute } from "./useCurrentMinute";
 
 export function useRestController() {
   const dispatch = useDispatch();
-  const closeScreen = useCloseScreen("/trail");
+  const closeScreen = useWhileFocused(() => navigateBack("/trail"));
   const day = useSelector(selectDays).at(-1);
   const plannedDates = useSelector(selectDateMarks).rest.filter((date) => date >= day.date);
   const hour = new Date(useCurrentMinute()).getHours();

@@ -15,6 +15,7 @@ import { useInvitation } from "./useInvitation";
 import { useMissDialog } from "./useMissDialog";
 import { usePaywallPrompt } from "./usePaywallPrompt";
 import { useSky } from "./useSky";
+import { useTabPreload } from "./useTabPreload";
 import { useTimeZoneReload } from "./useTimeZoneReload";
 
 // Long enough for the walker's last step to play before the finish screen covers it.
@@ -43,11 +44,12 @@ export function useTodayController() {
 
   // Today holds no unsaved note or photo that a reload could discard.
   useTimeZoneReload(isFocused);
+  useTabPreload("trail", isFocused);
   usePaywallPrompt(date, canPrompt && waitingReason === "locked");
 
   useEffect(() => {
     if (!isFinishDue) return undefined;
-    const timeoutId = setTimeout(() => router.push("/finish"), FINISH_DELAY_MS);
+    const timeoutId = setTimeout(() => router.navigate("/finish"), FINISH_DELAY_MS);
     return () => clearTimeout(timeoutId);
   }, [isFinishDue]);
 
@@ -60,7 +62,7 @@ export function useTodayController() {
       trail: useSelector(selectTrail),
       dayIndex: day.dayIndex,
       sky: useSky(),
-      isAnimated: isFocused,
+      isFocused,
     },
     isActive: status === "active",
     hasChecklist: tickRefusal === null || tickRefusal === "locked",

@@ -43,7 +43,7 @@ export function useTrailController() {
       trail: useSelector(selectTrail),
       dayIndex: lastDay.dayIndex,
       sky: useSky(),
-      isAnimated: useIsFocused(),
+      isFocused: useIsFocused(),
       onStepPress: selectStep,
     },
     summary: {

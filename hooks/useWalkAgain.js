@@ -9,6 +9,6 @@ export function useWalkAgain() {
     dispatch(copyChallengeToDraft(challenge, missions));
     // Set-up returns to the screen beneath it, which must be Today.
     if (router.canDismiss()) router.dismissTo("/");
-    router.push("/setup/guide");
+    router.navigate("/setup/guide");
   };
 }

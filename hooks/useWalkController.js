@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
+import { useIsFocused, useLocalSearchParams } from "expo-router";
 import { useMemo } from "react";
 import { listActiveMissions } from "../rules/challenge/missions";
 import { buildTrail } from "../rules/challenge/trail";
@@ -20,6 +20,7 @@ export function useWalkController() {
   const { amounts, challenge, missions, notesByDate, ticksByDate, trace } =
     useStoredChallenge(challengeId) ?? {};
   const sky = useSky();
+  const isFocused = useIsFocused();
   const days = useMemo(() => listRunDays(trace, Number(run)), [run, trace]);
   const trail = useMemo(() => (days.length > 0 ? buildTrail(days) : null), [days]);
   const lastDay = days.at(-1);
@@ -39,6 +40,7 @@ export function useWalkController() {
       trail,
       dayIndex: lastDay.dayIndex,
       sky,
+      isFocused,
       onStepPress: selectStep,
     },
     challengeTitle: challenge.title,

@@ -15,7 +15,7 @@ export function useWelcomeController() {
       dispatch(copyDeclined(copy.keyId));
       dispatch(toastShown("Your cloud copy stays as it is. You’ll find it in Settings."));
     }
-    router.push("/setup/guide");
+    router.navigate("/setup/guide");
   }
 
   return { copy, hasCheckError: hasError, isChecking, checkAgain, startSetup };

@@ -53,7 +53,7 @@ test("Today draws sleet as rain and snow", async () => {
         height={372}
         headingWidth={220}
         headingHeight={123}
-        isAnimated
+        isFocused
       />
     </SafeAreaInsetsContext>,
   );
@@ -64,14 +64,17 @@ test("Today draws sleet as rain and snow", async () => {
 test("a step's button reports its day number", async () => {
   const onStepPress = jest.fn();
   render(
-    <MapPainting
-      sceneId="summit"
-      trail={createTrail(3, "pending")}
-      skyState={STORM}
-      width={390}
-      height={600}
-      onStepPress={onStepPress}
-    />,
+    <SafeAreaInsetsContext value={{ top: 47 }}>
+      <MapPainting
+        sceneId="summit"
+        trail={createTrail(3, "pending")}
+        skyState={STORM}
+        width={390}
+        height={600}
+        headingHeight={112}
+        onStepPress={onStepPress}
+      />
+    </SafeAreaInsetsContext>,
   );
   await waitFor(() => expect(countLayers()).toBe(6));
   fireEvent.press(screen.getByLabelText("Day 2, done"));

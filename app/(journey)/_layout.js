@@ -4,6 +4,8 @@ import { useLauncherShortcuts } from "../../hooks/useLauncherShortcuts";
 
 export const unstable_settings = { anchor: "(tabs)" };
 
+const getProgressScreenId = (name, { challengeId = "current" }) => challengeId;
+
 /** The routes that require a challenge. */
 export default function JourneyLayout() {
   const colors = useColors();
@@ -11,6 +13,7 @@ export default function JourneyLayout() {
   return (
     <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}>
       <Stack.Screen name="(tabs)" />
+      <Stack.Screen name="progress" dangerouslySingular={getProgressScreenId} />
     </Stack>
   );
 }

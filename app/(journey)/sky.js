@@ -20,7 +20,7 @@ export default function SkyScreen() {
       onBack={() => navigateBack("/settings")}
     >
       <SkyPreview sceneId={sceneId} sky={sky} />
-      <LocationPicker {...locationProps} chooseCity={() => router.push("/city")} />
+      <LocationPicker {...locationProps} chooseCity={() => router.navigate("/city")} />
       <ChoiceGroup
         title="Temperature"
         options={UNIT_OPTIONS}

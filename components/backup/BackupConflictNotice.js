@@ -11,7 +11,7 @@ export default function BackupConflictNotice() {
       icon={Cloud}
       title="Your cloud copy differs from this phone"
       message="Nothing changes until you choose."
-      onPress={() => router.push("/cloud-copy")}
+      onPress={() => router.navigate("/cloud-copy")}
     />
   );
 }

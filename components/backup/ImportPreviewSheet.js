@@ -31,7 +31,7 @@ export default function ImportPreviewSheet({
       title={deviceSummary ? "Which journey carries on?" : "Import this journey?"}
       subtitle={`In the file: ${contents.join(", ")}`}
       footer={footer}
-      hasUnsavedInput={importTask.isRunning}
+      isBusy={importTask.isRunning}
       onClose={onClose}
     >
       {deviceSummary ? (

@@ -5,7 +5,9 @@ import Settings from "lucide-react-native/icons/settings";
 import Sunrise from "lucide-react-native/icons/sunrise";
 import { StyleSheet, View } from "react-native";
 import { useColors, useThemedStyles } from "../../context/AppearanceContext";
-import { radii, spacing } from "../../src/design";
+import { useFrameSize } from "../../hooks/useFrameSize";
+import { useLayoutSize } from "../../hooks/useLayoutSize";
+import { layout, radii, spacing } from "../../src/design";
 import { Touchable, Typography } from "../ui";
 
 const TABS = [
@@ -16,8 +18,15 @@ const TABS = [
   { name: "settings", label: "Settings", icon: Settings },
 ];
 
+// The width of the longest label over its line height, at any text size.
+const LABEL_ASPECT_RATIO = 3.75;
+
+/** If large text leaves no room for five labels, only the selected tab shows its own. */
 export default function TabBar({ state, navigation, insets }) {
   const colors = useColors();
+  const tabWidth = useFrameSize().width / TABS.length;
+  const [labelSize, handleLabelLayout] = useLayoutSize();
+  const showsAllLabels = (labelSize?.height ?? 0) * LABEL_ASPECT_RATIO <= tabWidth;
   const styles = useThemedStyles(buildStyles);
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -30,7 +39,7 @@ export default function TabBar({ state, navigation, insets }) {
             label={label}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}
-            style={styles.tab}
+            style={[styles.tab, showsAllLabels && styles.equalTab]}
           >
             <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
               <Icon
@@ -39,14 +48,16 @@ export default function TabBar({ state, navigation, insets }) {
                 strokeWidth={1.8}
               />
             </View>
-            <Typography
-              variant="small"
-              tone={isSelected ? "text" : "textMuted"}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {label}
-            </Typography>
+            {isSelected || showsAllLabels ? (
+              <Typography
+                variant="small"
+                tone={isSelected ? "text" : "textMuted"}
+                numberOfLines={1}
+                onLayout={handleLabelLayout}
+              >
+                {label}
+              </Typography>
+            ) : null}
           </Touchable>
         );
       })}
@@ -62,11 +73,19 @@ function buildStyles(colors) {
       borderTopWidth: StyleSheet.hairlineWidth,
       flexDirection: "row",
     },
-    tab: { alignItems: "center", flex: 1, gap: spacing.xs, paddingVertical: spacing.sm },
+    tab: {
+      alignItems: "center",
+      flexGrow: 1,
+      flexShrink: 1,
+      gap: spacing.xs,
+      minWidth: layout.touchTarget,
+      paddingVertical: spacing.sm,
+    },
+    equalTab: { flexBasis: 0 },
     indicator: {
       backgroundColor: colors.page,
       borderRadius: radii.lg,
-      paddingHorizontal: spacing.lg,
+      paddingHorizontal: spacing.md,
       paddingVertical: spacing.xs,
     },
     selectedIndicator: { backgroundColor: colors.amberSoft },

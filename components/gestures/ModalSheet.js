@@ -1,6 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
+import { useRef, useState } from "react";
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useThemedStyles } from "../../context/AppearanceContext";
@@ -8,6 +9,7 @@ import { layout, motion, radii, spacing } from "../../src/design";
 import Toast from "../frame/Toast";
 import RoundButton from "../ui/RoundButton";
 import Typography from "../ui/Typography";
+import DiscardPrompt from "./DiscardPrompt";
 
 const ANIMATION_CONFIG = { duration: motion.longMs };
 
@@ -23,9 +25,11 @@ function SheetHandle() {
 }
 
 /**
+ * A modal bottom sheet, open while it is mounted.
+ *
  * `onClose` runs on the close button, the scrim, a drag down, Escape and Android's back button.
- * With `hasUnsavedInput`, the scrim and the drag do nothing, so a stray touch discards no text.
- * `header` renders above the title.
+ * With `hasUnsavedInput` the sheet asks first, and while `isBusy` it cannot be closed.
+ * `header` renders above the title. `initialFocusRef` is focused once the sheet has opened.
  */
 export default function ModalSheet({
   title,
@@ -33,26 +37,46 @@ export default function ModalSheet({
   header,
   footer,
   hasUnsavedInput = false,
+  isBusy = false,
+  initialFocusRef,
   onClose,
   children,
 }) {
   const insets = useSafeAreaInsets();
   const styles = useThemedStyles(buildStyles);
+  const scrollRef = useRef(null);
+  const [isCloseRequested, setIsCloseRequested] = useState(false);
+
+  function requestClose() {
+    if (isBusy) return;
+    if (!hasUnsavedInput) {
+      onClose();
+      return;
+    }
+    Keyboard.dismiss();
+    scrollRef.current.scrollTo({ y: 0, animated: false });
+    setIsCloseRequested(true);
+  }
+
+  function handleSnap(index) {
+    if (index === 0) initialFocusRef?.current.focus({ preventScroll: true });
+  }
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={requestClose}
     >
       <GestureHandlerRootView style={styles.scrim}>
         <KeyboardAvoidingView behavior="padding" style={styles.column}>
-          <View style={styles.container} onAccessibilityEscape={onClose}>
+          <View style={styles.container} onAccessibilityEscape={requestClose}>
             <Pressable
               accessible={false}
               tabIndex={-1}
-              onPress={hasUnsavedInput ? undefined : onClose}
+              onPress={requestClose}
               style={styles.dismissArea}
             />
             <BottomSheet
@@ -62,11 +86,13 @@ export default function ModalSheet({
               animationConfigs={ANIMATION_CONFIG}
               backgroundComponent={SheetBackground}
               handleComponent={SheetHandle}
-              enablePanDownToClose={!hasUnsavedInput}
+              enablePanDownToClose={!hasUnsavedInput && !isBusy}
               topInset={insets.top + spacing.xxl}
+              overDragResistanceFactor={0}
+              onChange={handleSnap}
               onClose={onClose}
             >
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
                 <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
                   {header}
                   <View style={styles.titleRow}>
@@ -80,8 +106,17 @@ export default function ModalSheet({
                         </Typography>
                       ) : null}
                     </View>
-                    <RoundButton icon={X} label="Close" background="control" onPress={onClose} />
+                    <RoundButton
+                      icon={X}
+                      label="Close"
+                      background="control"
+                      disabled={isBusy}
+                      onPress={requestClose}
+                    />
                   </View>
+                  {isCloseRequested && hasUnsavedInput ? (
+                    <DiscardPrompt onKeep={() => setIsCloseRequested(false)} onDiscard={onClose} />
+                  ) : null}
                   {children}
                   {footer ? <View style={styles.footer}>{footer}</View> : null}
                 </View>

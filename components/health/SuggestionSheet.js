@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { useSuggestionSheet } from "../../hooks/useSuggestionSheet";
 import { KIND_ICONS } from "../missions/kinds";
-import { Button, CheckCircle, ListGroup, ListRow, Sheet } from "../ui";
+import { Button, ListGroup, ListRow, RadioRow, Sheet } from "../ui";
 import { formatOutcome, formatSuggestion, formatSuggestionSource } from "./suggestionCopy";
 
 const CHOICE_TITLE = "Which mission is it for?";
@@ -10,14 +10,21 @@ export default function SuggestionSheet({ suggestion, date, onClose }) {
   const sheet = useSuggestionSheet({ suggestion, date });
   const hasChoice = sheet.options.length > 1;
 
-  function getChoiceProps({ id }) {
-    const isChecked = id === sheet.chosenMission.id;
-    return {
-      role: "radio",
-      "aria-checked": isChecked,
-      accessory: <CheckCircle isChecked={isChecked} />,
-      onPress: () => sheet.chooseMission(id),
+  function renderOption({ mission, loggedTotal }) {
+    const rowProps = {
+      icon: KIND_ICONS[mission.kind],
+      label: mission.spokenText,
+      description: formatOutcome(suggestion, mission, loggedTotal),
     };
+    if (!hasChoice) return <ListRow key={mission.id} {...rowProps} />;
+    return (
+      <RadioRow
+        key={mission.id}
+        {...rowProps}
+        isSelected={mission.id === sheet.chosenMission.id}
+        onPress={() => sheet.chooseMission(mission.id)}
+      />
+    );
   }
 
   const footer = (
@@ -35,15 +42,7 @@ export default function SuggestionSheet({ suggestion, date, onClose }) {
     >
       <View {...(hasChoice && { role: "radiogroup", "aria-label": CHOICE_TITLE })}>
         <ListGroup title={hasChoice ? CHOICE_TITLE : null}>
-          {sheet.options.map(({ mission, loggedTotal }) => (
-            <ListRow
-              key={mission.id}
-              icon={KIND_ICONS[mission.kind]}
-              label={mission.spokenText}
-              description={formatOutcome(suggestion, mission, loggedTotal)}
-              {...(hasChoice && getChoiceProps(mission))}
-            />
-          ))}
+          {sheet.options.map(renderOption)}
         </ListGroup>
       </View>
     </Sheet>

@@ -2,7 +2,7 @@ import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import MapPin from "lucide-react-native/icons/map-pin";
 import SunMoon from "lucide-react-native/icons/sun-moon";
 import { View } from "react-native";
-import { Button, CheckCircle, ListGroup, ListRow, Notice } from "../ui";
+import { Button, ListGroup, Notice, RadioRow } from "../ui";
 
 const LOCATE_MESSAGES = {
   denied:
@@ -49,13 +49,7 @@ export default function LocationPicker({
       <View role="radiogroup" aria-label="Location">
         <ListGroup>
           {options.map(({ mode, ...rowProps }) => (
-            <ListRow
-              key={mode}
-              {...rowProps}
-              role="radio"
-              aria-checked={mode === locationMode}
-              accessory={<CheckCircle isChecked={mode === locationMode} />}
-            />
+            <RadioRow key={mode} {...rowProps} isSelected={mode === locationMode} />
           ))}
         </ListGroup>
       </View>

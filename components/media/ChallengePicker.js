@@ -2,7 +2,7 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { formatDate } from "../../utils/format";
-import { Button, CheckCircle, ListGroup, ListRow, Sheet } from "../ui";
+import { Button, ListGroup, RadioRow, Sheet } from "../ui";
 
 /** Takes the result of `useChallengeChoice`. Renders nothing until there are two challenges. */
 export default function ChallengePicker({ challenges, chosenId, chooseChallenge }) {
@@ -26,13 +26,11 @@ export default function ChallengePicker({ challenges, chosenId, chooseChallenge 
         <Sheet title="Choose a challenge" onClose={() => setIsOpen(false)}>
           <ListGroup>
             {challenges.map((challenge) => (
-              <ListRow
+              <RadioRow
                 key={challenge.id}
-                role="radio"
-                aria-checked={challenge === chosenChallenge}
+                isSelected={challenge === chosenChallenge}
                 label={challenge.title}
                 description={`From ${formatDate(challenge.startDate, "d MMMM yyyy")}`}
-                accessory={<CheckCircle isChecked={challenge === chosenChallenge} />}
                 onPress={() => {
                   setIsOpen(false);
                   chooseChallenge(challenge.id);

@@ -4,17 +4,16 @@ import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
 import { View } from "react-native";
 import { useComparisonController } from "../../hooks/media/useComparisonController";
-import { Button, ChoiceChips, createLazyComponent, RoundButton } from "../ui";
+import { CompareSlider } from "../gestures";
+import { Button, ChoiceChips, RoundButton } from "../ui";
 import Badge from "./Badge";
 import Filmstrip from "./Filmstrip";
 import FittedFrame from "./FittedFrame";
 import { frameStyles } from "./frameStyles";
 import MediaContent from "./MediaContent";
 import MediaFallback from "./MediaFallback";
-import { formatDayCaption, formatDayTitle, formatInterval } from "./mediaLabels";
+import { formatDayTitle, formatInterval, formatShortDate } from "./mediaLabels";
 import MediaPage from "./MediaPage";
-
-const CompareSlider = createLazyComponent(() => import("../gestures"), "CompareSlider");
 
 const MODE_OPTIONS = [
   { value: "sideBySide", label: "Side by side" },
@@ -65,7 +64,7 @@ export default function ComparisonLayout() {
         isStretched
         onChange={controller.setMode}
       />
-      <FittedFrame>
+      <FittedFrame minHeight={300}>
         {({ width }) => (
           <>
             <CompareSlider
@@ -77,8 +76,8 @@ export default function ComparisonLayout() {
               rightContent={<MediaContent item={nowItem} isPlaying={isPlaying} />}
             />
             <View style={frameStyles.bottomRow}>
-              <Badge text={formatDayCaption(thenItem)} />
-              <Badge text={formatDayCaption(nowItem)} />
+              <Badge text={formatShortDate(thenItem.date)} />
+              <Badge text={formatShortDate(nowItem.date)} />
             </View>
           </>
         )}

@@ -1,5 +1,5 @@
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useLayoutSize } from "../../hooks/useLayoutSize";
 import { fitSize, PHOTO_ASPECT_RATIO } from "../../rules/media/dimensions";
 
 /**
@@ -12,13 +12,8 @@ export default function FittedFrame({
   style,
   children,
 }) {
-  const [bounds, setBounds] = useState(null);
+  const [bounds, handleLayout] = useLayoutSize();
   const size = bounds && fitSize(bounds, aspectRatio);
-
-  function handleLayout({ nativeEvent: { layout } }) {
-    // A screen that is hidden beneath another one can report an empty layout.
-    if (layout.width > 0) setBounds(layout);
-  }
 
   return (
     <View onLayout={handleLayout} style={[styles.bounds, { minHeight }]}>

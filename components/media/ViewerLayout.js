@@ -6,6 +6,7 @@ import { useViewerController } from "../../hooks/media/useViewerController";
 import { getAspectRatio } from "../../rules/media/dimensions";
 import { spacing } from "../../src/design";
 import { formatDate } from "../../utils/format";
+import { NoteSheet } from "../notes";
 import { Button, ConfirmSheet, RoundButton, Typography } from "../ui";
 import Filmstrip from "./Filmstrip";
 import FittedFrame from "./FittedFrame";
@@ -14,7 +15,6 @@ import MediaContent from "./MediaContent";
 import MediaFallback from "./MediaFallback";
 import { formatDayTitle, TYPE_NOUNS } from "./mediaLabels";
 import MediaPage from "./MediaPage";
-import NoteSheet from "./NoteSheet";
 
 export default function ViewerLayout() {
   const { item, sheet, setSheet, timeline, ...viewer } = useViewerController();
@@ -80,8 +80,8 @@ export default function ViewerLayout() {
       </View>
       {sheet === "note" ? (
         <NoteSheet
-          initialText={item.note ?? ""}
-          isSaving={viewer.isSavingNote}
+          title="Your note"
+          note={item.note ?? ""}
           onSave={viewer.saveNote}
           onClose={() => setSheet(null)}
         />

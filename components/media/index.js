@@ -1,8 +1,10 @@
 import { createLazyComponent } from "../ui";
 
-/** Returns a component that renders the export `name` of asyncChunk.js once it has loaded. */
+const importComponents = () => import("./lazyComponents");
+
+/** Returns a component that renders the export `name` of lazyComponents.js once it has loaded. */
 export function createMediaComponent(name) {
-  return createLazyComponent(() => import("./asyncChunk"), name);
+  return createLazyComponent(importComponents, name);
 }
 
 export const CaptureLayout = createMediaComponent("CaptureLayout");

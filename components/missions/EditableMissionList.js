@@ -1,6 +1,7 @@
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { formatAmount } from "../../rules/challenge/amounts";
 import { createLazyComponent, ListGroup, ListRow } from "../ui";
 import { KIND_ICONS, KIND_LABELS } from "./kinds";
@@ -47,9 +48,9 @@ export default function EditableMissionList({
     changeEdit({ missionId: id, spokenText });
   }
 
-  async function closeOnSuccess(result) {
-    if ((await result) !== false) changeEdit(null);
-  }
+  const [submitChange] = useAsyncAction(async (applyChange) => {
+    if ((await applyChange()) !== false) changeEdit(null);
+  });
 
   return (
     <>
@@ -79,10 +80,12 @@ export default function EditableMissionList({
             .map(({ spokenText }) => spokenText)}
           onChangeText={(spokenText) => changeEdit({ ...edit, spokenText })}
           onSave={(fields) =>
-            closeOnSuccess(isNew ? onAdd(fields) : onChange(editedMission.id, fields))
+            submitChange(() => (isNew ? onAdd(fields) : onChange(editedMission.id, fields)))
           }
           onMove={(toIndex) => onMove(editedIndex, toIndex)}
-          onRemove={onRemove && !isNew ? () => closeOnSuccess(onRemove(editedMission.id)) : null}
+          onRemove={
+            onRemove && !isNew ? () => submitChange(() => onRemove(editedMission.id)) : null
+          }
           onClose={() => changeEdit(null)}
         />
       ) : null}

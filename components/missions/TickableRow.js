@@ -3,15 +3,12 @@ import Undo2 from "lucide-react-native/icons/undo-2";
 import { memo } from "react";
 import { Animated, StyleSheet, View } from "react-native";
 import { useColors } from "../../context/AppearanceContext";
+import { useSwipeToTick } from "../../hooks/useSwipeToTick";
 import { layout, radii, spacing } from "../../src/design";
-import { createLazyComponent } from "../ui";
+import { SwipeArea } from "../gestures";
 import MissionRow from "./MissionRow";
-import { useSwipeToTick } from "./useSwipeToTick";
 
-// The delay keeps the gesture libraries' evaluation clear of the first ticks and the painting.
-const SwipeArea = memo(
-  createLazyComponent(() => import("../gestures"), "SwipeArea", { delayMs: 1500 }),
-);
+const MemoizedSwipeArea = memo(SwipeArea);
 
 /** A MissionRow that toggles on a press or a swipe. */
 function TickableRow({ onToggle, ...rowProps }) {
@@ -34,7 +31,7 @@ function TickableRow({ onToggle, ...rowProps }) {
         <MissionRow
           {...rowProps}
           onPress={swipe.handlePress}
-          overlay={<SwipeArea onDrag={swipe.handleDrag} onRelease={swipe.handleRelease} />}
+          overlay={<MemoizedSwipeArea onDrag={swipe.handleDrag} onRelease={swipe.handleRelease} />}
         />
       </Animated.View>
     </View>

@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { PLAN_COPY, PURCHASE_MESSAGES } from "../../constants/plans";
-import { radii } from "../../src/design";
 import { PolicyVignette } from "../scene";
 import { Button, Notice, Screen, Typography } from "../ui";
 import { describePlan } from "./describePlan";
@@ -45,14 +44,14 @@ export default function PlanOffer({
           role="link"
           variant="plain"
           isCompact
-          onPress={() => router.push("/privacy")}
+          onPress={() => router.navigate("/privacy")}
         />
         <Button
           label="Terms"
           role="link"
           variant="plain"
           isCompact
-          onPress={() => router.push("/terms")}
+          onPress={() => router.navigate("/terms")}
         />
       </View>
     </>
@@ -64,9 +63,7 @@ export default function PlanOffer({
       footer={footer}
       onClose={closeScreen}
     >
-      <View style={styles.vignette}>
-        <PolicyVignette policy="waiting" height={104} />
-      </View>
+      <PolicyVignette policy="waiting" height={104} isRounded />
       {isLoading ? <ActivityIndicator aria-label="Loading plans" /> : null}
       {hasLoadError ? (
         <>
@@ -90,6 +87,5 @@ export default function PlanOffer({
 }
 
 const styles = StyleSheet.create({
-  vignette: { borderRadius: radii.lg, overflow: "hidden" },
   links: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
 });

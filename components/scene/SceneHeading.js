@@ -34,6 +34,7 @@ const styles = StyleSheet.create({
     maxWidth: "100%",
     paddingLeft: spacing.xl,
     paddingRight: spacing.xs,
+    zIndex: 1,
   },
   caption: { columnGap: spacing.sm, flexDirection: "row", flexWrap: "wrap" },
   captionText: { flexShrink: 1 },

@@ -1,5 +1,5 @@
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useLayoutSize } from "../../hooks/useLayoutSize";
 import { getSceneDescription, getSceneName, resolveSceneId, SCENE_IDS } from "../../scenes/catalog";
 import { layout, spacing } from "../../src/design";
 import { RadioCard, Typography } from "../ui";
@@ -8,15 +8,10 @@ import { SceneStill } from "./deferred";
 const THUMBNAIL_HEIGHT = 140;
 
 export default function ScenePicker({ sceneId, onSelect }) {
-  const [width, setWidth] = useState(0);
-  const thumbnailWidth = Math.max(0, width - 2 * layout.selectionBorder);
+  const [size, handleLayout] = useLayoutSize();
+  const thumbnailWidth = size ? size.width - 2 * layout.selectionBorder : 0;
   return (
-    <View
-      role="radiogroup"
-      aria-label="Scene"
-      style={styles.list}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-    >
+    <View role="radiogroup" aria-label="Scene" style={styles.list} onLayout={handleLayout}>
       {SCENE_IDS.map((option) => (
         <RadioCard
           key={option}

@@ -1,9 +1,8 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { StatusBar } from "expo-status-bar";
-import { memo, useState } from "react";
+import { memo } from "react";
 import { StyleSheet, Text } from "react-native";
+import { useLayoutSize } from "../../hooks/useLayoutSize";
 import { CHALLENGE_LENGTH_DAYS } from "../../rules/limits";
-import { LIGHT_TEXT_COLOR } from "../../scenes/light/textContrast";
 import { textStyles } from "../../src/design";
 import { Typography } from "../ui";
 import { TodayPainting } from "./deferred";
@@ -15,16 +14,11 @@ import { useSkyState } from "./useSkyState";
 const MIN_LAND_HEIGHT = 190;
 
 /** The crop around the walker, under the "Day N of 75" heading. */
-function TodayScene({ sceneId, trail, dayIndex, sky, width, height, isAnimated }) {
+function TodayScene({ sceneId, trail, dayIndex, sky, width, height, isFocused }) {
   const skyState = useSkyState(sky);
-  const [headingSize, setHeadingSize] = useState(null);
+  const [headingSize, handleHeadingLayout] = useLayoutSize();
   const sceneHeight = Math.max(height, (headingSize?.height ?? 0) + MIN_LAND_HEIGHT);
   const { textColor } = skyState.palette;
-
-  function measureHeading({ nativeEvent: { layout } }) {
-    // A hidden tab reports an empty layout.
-    if (layout.width > 0) setHeadingSize(layout);
-  }
 
   return (
     <LinearGradient
@@ -41,16 +35,15 @@ function TodayScene({ sceneId, trail, dayIndex, sky, width, height, isAnimated }
           height={sceneHeight}
           headingWidth={headingSize.width}
           headingHeight={headingSize.height}
-          isAnimated={isAnimated}
+          isFocused={isFocused}
         />
       ) : null}
-      {isAnimated ? <StatusBar style={textColor === LIGHT_TEXT_COLOR ? "light" : "dark"} /> : null}
       <SceneHeading
         caption={getProgressLabel(sceneId, trail)}
         sky={sky}
         skyState={skyState}
         textColor={textColor}
-        onLayout={measureHeading}
+        onLayout={handleHeadingLayout}
       >
         <Typography variant="display" level={1} style={{ color: textColor }}>
           Day {dayIndex} <Text style={styles.dayCount}>of {CHALLENGE_LENGTH_DAYS}</Text>

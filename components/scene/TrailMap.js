@@ -1,66 +1,61 @@
-import { memo, useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { useColors } from "../../context/AppearanceContext";
-import { radii, spacing } from "../../src/design";
+import { LinearGradient } from "expo-linear-gradient";
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import { useFrameSize } from "../../hooks/useFrameSize";
+import { useLayoutSize } from "../../hooks/useLayoutSize";
 import { Typography } from "../ui";
 import { MapPainting } from "./deferred";
 import { getProgressLabel } from "./labels";
 import SceneHeading from "./SceneHeading";
 import { useSkyState } from "./useSkyState";
 
-/** The whole map, filling its parent. `onStepPress` receives a day number. */
-function TrailMap({ title, sceneId, trail, dayIndex, sky, isAnimated, onStepPress }) {
-  const skyState = useSkyState(sky);
-  const [viewport, setViewport] = useState(null);
-  const colors = useColors();
+// Height over width. With less room the steps would crowd, so the page scrolls instead.
+const MIN_LAND_RATIO = 1.12;
 
-  function measureViewport({ nativeEvent: { layout } }) {
-    // A hidden tab reports an empty layout.
-    if (layout.width > 0) setViewport(layout);
-  }
+/** The whole trail in the free space of a column. `onStepPress` receives a day number. */
+function TrailMap({ title, sceneId, trail, dayIndex, sky, isFocused, onStepPress }) {
+  const skyState = useSkyState(sky);
+  const [size, handleLayout] = useLayoutSize();
+  const [headingSize, handleHeadingLayout] = useLayoutSize();
+  const minHeight = (headingSize?.height ?? 0) + useFrameSize().width * MIN_LAND_RATIO;
+  const { textColor } = skyState.palette;
 
   return (
-    <View style={styles.page}>
+    <LinearGradient
+      testID="trail-map"
+      colors={skyState.palette.sky.slice(0, 2)}
+      style={[styles.map, { minHeight }]}
+      onLayout={handleLayout}
+    >
       <SceneHeading
         caption={`Day ${dayIndex} · ${getProgressLabel(sceneId, trail)}`}
         sky={sky}
         skyState={skyState}
-        textColor={colors.text}
+        textColor={textColor}
+        onLayout={handleHeadingLayout}
       >
-        <Typography variant="title" level={1}>
+        <Typography variant="title" level={1} style={{ color: textColor }}>
           {title}
         </Typography>
       </SceneHeading>
-      <View
-        testID="trail-map"
-        style={[styles.viewport, !viewport && { backgroundColor: skyState.palette.sky[0] }]}
-        onLayout={measureViewport}
-      >
-        {viewport ? (
-          <MapPainting
-            sceneId={sceneId}
-            trail={trail}
-            skyState={skyState}
-            width={viewport.width}
-            height={viewport.height}
-            isAnimated={isAnimated}
-            onStepPress={onStepPress}
-          />
-        ) : null}
-      </View>
-    </View>
+      {size && headingSize ? (
+        <MapPainting
+          sceneId={sceneId}
+          trail={trail}
+          skyState={skyState}
+          width={size.width}
+          height={size.height}
+          headingHeight={headingSize.height}
+          isFocused={isFocused}
+          onStepPress={onStepPress}
+        />
+      ) : null}
+    </LinearGradient>
   );
 }
 
 export default memo(TrailMap);
 
 const styles = StyleSheet.create({
-  page: { flex: 1 },
-  viewport: {
-    borderTopLeftRadius: radii.xl,
-    borderTopRightRadius: radii.xl,
-    flex: 1,
-    marginTop: spacing.md,
-    overflow: "hidden",
-  },
+  map: { flexGrow: 1, overflow: "hidden" },
 });

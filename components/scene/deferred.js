@@ -1,5 +1,6 @@
 // Everything under ./painted, with the scene geometry, is one chunk that loads after first paint.
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { radii } from "../../src/design";
 import { createLazyComponent } from "../ui";
 import { useSkyState } from "./useSkyState";
 
@@ -30,9 +31,9 @@ export function SceneStill({ sky, lighting, width, height, ...props }) {
 }
 
 /** A full-width strip that illustrates `policy`: "grace", "freeze", "reset" or "waiting". */
-export function PolicyVignette({ policy, height }) {
+export function PolicyVignette({ policy, height, isRounded = false }) {
   return (
-    <View aria-hidden style={{ height }}>
+    <View aria-hidden style={[{ height }, isRounded && styles.rounded]}>
       <VignettePainting policy={policy} height={height} />
     </View>
   );
@@ -46,3 +47,7 @@ export function StepMarker({ state, size }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  rounded: { borderRadius: radii.lg, overflow: "hidden" },
+});

@@ -3,10 +3,10 @@ import CloudSun from "lucide-react-native/icons/cloud-sun";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import FileDown from "lucide-react-native/icons/file-down";
 import HeartPulse from "lucide-react-native/icons/heart-pulse";
+import MessageSquare from "lucide-react-native/icons/message-square";
 import ScrollText from "lucide-react-native/icons/scroll-text";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import Ticket from "lucide-react-native/icons/ticket";
-import { FeedbackRow } from "../feedback";
 import { describePlan } from "../paywall";
 import { ListGroup } from "../ui";
 import LinkRow from "./LinkRow";
@@ -37,7 +37,7 @@ export default function LinkGroups({ areRemindersOn, backupLabel, healthLabel, l
       </ListGroup>
       <ListGroup title="Cairnlight">
         <LinkRow icon={Ticket} label="Plan" value={describePlan(plan)} href="/paywall" />
-        <FeedbackRow />
+        <LinkRow icon={MessageSquare} label="Send feedback" href="/feedback" />
         <LinkRow icon={ShieldCheck} label="Privacy" href="/privacy" />
         <LinkRow icon={ScrollText} label="Terms and credits" href="/terms" />
       </ListGroup>

@@ -1,9 +1,10 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { validateTitle } from "../../rules/challenge/title";
 import { TITLE_ERROR_MESSAGES } from "../../rules/challenge/validationMessages";
 import { Button, Sheet, TextField } from "../ui";
 
 export default function RenameSheet({ title, onSave, onClose }) {
+  const inputRef = useRef(null);
   const [text, setText] = useState(title);
   const error = TITLE_ERROR_MESSAGES[validateTitle(text.trim())];
 
@@ -16,9 +17,11 @@ export default function RenameSheet({ title, onSave, onClose }) {
       title="Rename"
       footer={<Button label="Save" disabled={Boolean(error)} onPress={saveTitle} />}
       hasUnsavedInput={text !== title}
+      initialFocusRef={inputRef}
       onClose={onClose}
     >
       <TextField
+        ref={inputRef}
         label="Challenge name"
         returnKeyType="done"
         value={text}

@@ -2,11 +2,10 @@ import { StatusBar } from "expo-status-bar";
 import Mail from "lucide-react-native/icons/mail";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useThemedStyles } from "../../context/AppearanceContext";
 import { useFrameSize } from "../../hooks/useFrameSize";
-import { radii, spacing } from "../../src/design";
+import { spacing } from "../../src/design";
 import { Figures } from "../progress";
-import { SceneStill } from "../scene";
+import { ScenePanel, SceneStill } from "../scene";
 import { Button, Typography } from "../ui";
 
 const SCENE_HEIGHT_RATIO = 0.6;
@@ -14,7 +13,6 @@ const SCENE_HEIGHT_RATIO = 0.6;
 export default function FinishView({ sceneId, trail, statistics, onOpenPostcard, onClose }) {
   const { width, height } = useFrameSize();
   const insets = useSafeAreaInsets();
-  const styles = useThemedStyles(buildStyles);
   return (
     <ScrollView bounces={false}>
       <StatusBar style="light" />
@@ -25,7 +23,7 @@ export default function FinishView({ sceneId, trail, statistics, onOpenPostcard,
         width={width}
         height={Math.round(height * SCENE_HEIGHT_RATIO)}
       />
-      <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.lg }]}>
+      <ScenePanel style={[styles.panel, { paddingBottom: insets.bottom + spacing.lg }]}>
         <View>
           <Typography variant="display" level={1} align="center">
             The light is yours
@@ -39,21 +37,11 @@ export default function FinishView({ sceneId, trail, statistics, onOpenPostcard,
           <Button label="See your finish postcard" icon={Mail} onPress={onOpenPostcard} />
           <Button label="Stay a while" variant="plain" onPress={onClose} />
         </View>
-      </View>
+      </ScenePanel>
     </ScrollView>
   );
 }
 
-function buildStyles(colors) {
-  return StyleSheet.create({
-    panel: {
-      backgroundColor: colors.page,
-      borderTopLeftRadius: radii.xl,
-      borderTopRightRadius: radii.xl,
-      gap: spacing.xl,
-      marginTop: -radii.xl,
-      padding: spacing.lg,
-      paddingTop: spacing.xxl,
-    },
-  });
-}
+const styles = StyleSheet.create({
+  panel: { gap: spacing.xl, paddingTop: spacing.xxl },
+});

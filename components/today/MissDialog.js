@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { radii } from "../../src/design";
 import { formatDate } from "../../utils/format";
 import { KIND_ICONS } from "../missions";
 import { PolicyVignette } from "../scene";
@@ -44,11 +43,7 @@ export default function MissDialog({
   }
 
   const copy = getMissCopy({ misses, yesterday, challenge, trace });
-  const header = (
-    <View style={styles.vignette}>
-      <PolicyVignette policy={copy.policy} height={140} />
-    </View>
-  );
+  const header = <PolicyVignette policy={copy.policy} height={140} isRounded />;
   const footer = (
     <>
       <Button label="Walk on" onPress={onClose} />
@@ -91,5 +86,4 @@ export default function MissDialog({
 
 const styles = StyleSheet.create({
   links: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
-  vignette: { borderRadius: radii.lg, overflow: "hidden" },
 });

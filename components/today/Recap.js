@@ -30,7 +30,7 @@ export default function Recap() {
       <Button
         label="Choose new missions"
         variant="plain"
-        onPress={() => router.push("/setup/guide")}
+        onPress={() => router.navigate("/setup/guide")}
       />
     </>
   );

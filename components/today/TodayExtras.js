@@ -51,7 +51,7 @@ export default function TodayExtras({ day, trialDaysLeft, invitation }) {
           icon={Hourglass}
           title={trialTitle}
           message="After that, your trail waits for a plan."
-          onPress={() => router.push("/paywall")}
+          onPress={() => router.navigate("/paywall")}
         />
       ) : null}
       {invitation ? (

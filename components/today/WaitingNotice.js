@@ -11,13 +11,13 @@ const NOTICES = {
     icon: Hourglass,
     title: "Your trail is waiting",
     message: "Every day is kept. Choose a plan to walk on.",
-    onPress: () => router.push("/paywall"),
+    onPress: () => router.navigate("/paywall"),
   },
   rest: {
     icon: Tent,
     title: "A rest day",
     message: "Nothing is asked of you. The trail waits.",
-    onPress: () => router.push("/rest"),
+    onPress: () => router.navigate("/rest"),
   },
   other: {
     icon: Tent,

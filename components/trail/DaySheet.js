@@ -1,15 +1,16 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { DAY_STATE_DESCRIPTIONS, DAY_STATE_LABELS } from "../../constants/dayStates";
 import { getLandmarkAt } from "../../scenes/catalog";
 import { spacing } from "../../src/design";
 import { formatDate } from "../../utils/format";
 import { DayMedia } from "../media";
+import { NoteSheet } from "../notes";
 import { StepMarker } from "../scene";
-import { Button, Card, RoundButton, Sheet, TextField, Typography } from "../ui";
-import { useNoteEditor } from "./useNoteEditor";
+import { Button, Card, RoundButton, Sheet, Typography } from "../ui";
 
 /** `children` is the day's checklist. */
 export default function DaySheet({
@@ -24,35 +25,19 @@ export default function DaySheet({
   onClose,
   children,
 }) {
-  const editor = useNoteEditor({ note, onSaveNote });
+  const [isEditingNote, setIsEditingNote] = useState(false);
   const title = `Day ${day.dayIndex}`;
   const subtitle = `${formatDate(day.date, "EEEE d MMMM")} · ${getLandmarkAt(challenge.sceneId, day.dayIndex).name}`;
 
-  if (editor.text !== null) {
-    const editorFooter = (
-      <>
-        <Button label="Save note" disabled={editor.error !== null} onPress={editor.saveText} />
-        <Button label="Discard changes" variant="plain" onPress={editor.discardText} />
-      </>
-    );
+  if (isEditingNote) {
     return (
-      <Sheet
+      <NoteSheet
         title={title}
         subtitle={subtitle}
-        footer={editorFooter}
-        hasUnsavedInput
-        onClose={editor.saveText}
-      >
-        <TextField
-          label="Note"
-          autoFocus
-          multiline
-          value={editor.text}
-          error={editor.error}
-          onChangeText={editor.changeText}
-          style={styles.noteInput}
-        />
-      </Sheet>
+        note={note}
+        onSave={onSaveNote}
+        onClose={() => setIsEditingNote(false)}
+      />
     );
   }
 
@@ -71,7 +56,7 @@ export default function DaySheet({
           icon={NotebookPen}
           variant="secondary"
           isCompact
-          onPress={editor.startEditing}
+          onPress={() => setIsEditingNote(true)}
           style={styles.noteButton}
         />
       )}
@@ -116,5 +101,4 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
   },
   noteButton: { flexShrink: 1 },
-  noteInput: { maxHeight: 200, minHeight: 140 },
 });

@@ -1,5 +1,3 @@
-import { StyleSheet, View } from "react-native";
-import { radii } from "../../src/design";
 import { formatDate } from "../../utils/format";
 import { PolicyVignette } from "../scene";
 import { ChoiceGroup, Notice } from "../ui";
@@ -29,9 +27,7 @@ export default function RestPlanner({
 }) {
   return (
     <>
-      <View style={styles.vignette}>
-        <PolicyVignette policy="waiting" height={140} />
-      </View>
+      <PolicyVignette policy="waiting" height={140} isRounded />
       {!isPlanned && canStartToday ? (
         <ChoiceGroup
           title="Starting"
@@ -56,7 +52,3 @@ export default function RestPlanner({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  vignette: { borderRadius: radii.lg, overflow: "hidden" },
-});

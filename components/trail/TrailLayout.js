@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useThemedStyles } from "../../context/AppearanceContext";
 import { spacing } from "../../src/design";
-import { TrailMap } from "../scene";
+import { ScenePage, ScenePanel, TrailMap } from "../scene";
 import { Typography } from "../ui";
+import Legend from "./Legend";
 
-/** The map above a summary bar. Set `hasBottomInset` where no tab bar lies beneath it. */
+/** The map above its legend and summary. Set `hasBottomInset` where no tab bar lies beneath it. */
 export default function TrailLayout({
   map,
   headline,
@@ -15,36 +15,29 @@ export default function TrailLayout({
   children,
 }) {
   const insets = useSafeAreaInsets();
-  const styles = useThemedStyles(buildStyles);
   return (
-    <View style={[styles.page, hasBottomInset && { paddingBottom: insets.bottom }]}>
+    <ScenePage sky={map.sky} isFocused={map.isFocused}>
       <TrailMap {...map} />
-      <View style={styles.bar}>
-        <View style={styles.texts}>
-          <Typography variant="bodyStrong">{headline}</Typography>
-          <Typography variant="detail" tone="textMuted">
-            {detail}
-          </Typography>
+      <ScenePanel style={[styles.panel, hasBottomInset && { marginBottom: insets.bottom }]}>
+        <Legend trail={map.trail} />
+        <View style={styles.summary}>
+          <View style={styles.texts}>
+            <Typography variant="bodyStrong">{headline}</Typography>
+            <Typography variant="detail" tone="textMuted">
+              {detail}
+            </Typography>
+          </View>
+          <View style={styles.actions}>{actions}</View>
         </View>
-        <View style={styles.actions}>{actions}</View>
-      </View>
+      </ScenePanel>
       {children}
-    </View>
+    </ScenePage>
   );
 }
 
-function buildStyles(colors) {
-  return StyleSheet.create({
-    page: { backgroundColor: colors.page, flex: 1 },
-    bar: {
-      alignItems: "center",
-      flexDirection: "row",
-      flexWrap: "wrap",
-      gap: spacing.sm,
-      paddingHorizontal: spacing.lg,
-      paddingVertical: spacing.sm,
-    },
-    texts: { flexGrow: 1, flexShrink: 1 },
-    actions: { flexDirection: "row", gap: spacing.sm },
-  });
-}
+const styles = StyleSheet.create({
+  panel: { gap: spacing.sm, paddingVertical: spacing.sm },
+  summary: { alignItems: "center", flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  texts: { flexBasis: "38%", flexGrow: 1 },
+  actions: { flexDirection: "row", flexShrink: 1, flexWrap: "wrap", gap: spacing.sm },
+});

@@ -1,5 +1,5 @@
+import { ModalSheet as Sheet } from "../gestures";
 import Button from "./Button";
-import Sheet from "./Sheet";
 import Typography from "./Typography";
 
 export default function ConfirmSheet({

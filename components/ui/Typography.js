@@ -1,8 +1,10 @@
-import { Text } from "react-native";
-import { useColors } from "../../context/AppearanceContext";
+import { StyleSheet, Text } from "react-native";
+import { useThemedStyles } from "../../context/AppearanceContext";
 import { textStyles } from "../../src/design";
 
-/** Text in a `textStyles` variant. `tone` is a colour token; `level` makes it a heading. */
+const TONES = ["text", "textMuted", "textInverse", "amberText", "onAmber", "sage"];
+
+/** Text in a `textStyles` variant. `tone` is one of TONES; `level` makes it a heading. */
 export default function Typography({
   variant = "body",
   tone = "text",
@@ -11,13 +13,21 @@ export default function Typography({
   style,
   ...props
 }) {
-  const colors = useColors();
+  const toneStyles = useThemedStyles(buildToneStyles);
   return (
     <Text
       role={level ? "heading" : undefined}
       aria-level={level}
       {...props}
-      style={[textStyles[variant], { color: colors[tone], textAlign: align }, style]}
+      style={[styles[variant], toneStyles[tone], styles[align], style]}
     />
+  );
+}
+
+const styles = StyleSheet.create({ ...textStyles, center: { textAlign: "center" } });
+
+function buildToneStyles(colors) {
+  return StyleSheet.create(
+    Object.fromEntries(TONES.map((tone) => [tone, { color: colors[tone] }])),
   );
 }

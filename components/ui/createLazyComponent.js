@@ -1,27 +1,28 @@
 import { useEffect, useState } from "react";
 import { runAfterPaint } from "../../utils/scheduling";
 
+// Keyed by import function, so the components of one module become available together.
+const loadedModules = new Map();
+
+async function loadModule(importModule) {
+  loadedModules.set(importModule, await importModule());
+  return loadedModules.get(importModule);
+}
+
 /**
  * Wraps an export of a dynamically imported module. The import starts `delayMs` after the first
  * paint, and the `fallback` prop renders until it resolves. React.lazy is not used because React
  * delays the reveal of suspended content by up to 300 ms.
  */
 export function createLazyComponent(importModule, exportName = "default", { delayMs = 0 } = {}) {
-  let cachedModule = null;
-
-  async function loadModule() {
-    cachedModule ??= await importModule();
-    return cachedModule;
-  }
-
-  function LazyComponent({ fallback = null, ...props }) {
-    const [{ module, error }, setResult] = useState({ module: cachedModule });
+  return function LazyComponent({ fallback = null, ...props }) {
+    const [{ module, error }, setResult] = useState({ module: loadedModules.get(importModule) });
 
     useEffect(() => {
       if (module) return undefined;
       return runAfterPaint(
         () =>
-          loadModule().then(
+          loadModule(importModule).then(
             (loadedModule) => setResult({ module: loadedModule }),
             (importError) => setResult({ error: importError }),
           ),
@@ -33,7 +34,5 @@ export function createLazyComponent(importModule, exportName = "default", { dela
     if (!module) return fallback;
     const Component = module[exportName];
     return <Component {...props} />;
-  }
-
-  return LazyComponent;
+  };
 }

@@ -1,3 +1,4 @@
+export { ModalSheet as Sheet } from "../gestures";
 export { default as Button } from "./Button";
 export { default as Card } from "./Card";
 export { default as CheckCircle } from "./CheckCircle";
@@ -11,9 +12,9 @@ export { default as MessagePanel } from "./MessagePanel";
 export { default as Notice } from "./Notice";
 export { default as ProgressBar } from "./ProgressBar";
 export { default as RadioCard } from "./RadioCard";
+export { default as RadioRow } from "./RadioRow";
 export { default as RoundButton } from "./RoundButton";
 export { default as Screen } from "./Screen";
-export { default as Sheet } from "./Sheet";
 export { default as SwitchRow } from "./SwitchRow";
 export { default as TextField } from "./TextField";
 export { default as Touchable } from "./Touchable";

@@ -85,6 +85,14 @@ export default class AppDriver {
     return this.getButton(name).click();
   }
 
+  /** Sends both clicks before the app can render, as a busy phone would queue them. */
+  pressButtonTwice(name) {
+    return this.getButton(name).evaluate((button) => {
+      button.click();
+      button.click();
+    });
+  }
+
   pressDialogButton(name) {
     return this.getDialog().getByRole("button", { name, exact: true }).click();
   }
@@ -116,13 +124,12 @@ export default class AppDriver {
     for (const checkbox of await checkboxes.all()) await checkbox.check();
   }
 
-  /** Goes from Welcome to Today with the classic preset. Also works on the release build. */
-  async beginClassicChallenge({ policy = "Grace" } = {}) {
+  /** Goes from Welcome to Today with the classic preset. */
+  async beginClassicChallenge() {
     await this.pressButton("Start my challenge");
     await this.pressButton("Classic five");
     await this.pressButton("Next");
-    await this.page.getByRole("radio", { name: new RegExp(`^${policy}`) }).click();
-    await this.pressButton(`Continue with ${policy}`);
+    await this.pressButton("Continue with Grace");
     await this.pressButton("Begin");
     await expect(this.getHeading("Day 1 of 75")).toBeVisible();
   }

@@ -36,11 +36,14 @@ async function tourToday(app, checkScreen) {
   await app.pressButton("Close");
   await app.setClock("2027-02-06T21:00");
   await visitScreen("Yesterday is forgiven");
-  await app.pressButton("Walk on");
+  await visitScreen("Did you do these?", "I did these yesterday");
+  await app.pressButton("Yes, count yesterday");
   await app.callDevApi("loadJourney", { dayIndex: 75 });
   await app.tickAllMissions();
   await visitScreen("The light is yours");
   await visitScreen("You walked all the way", "Stay a while");
+  await app.page.goto("/log");
+  await visitScreen("Which mission?");
 }
 
 async function tourTrail(app, checkScreen) {
@@ -52,7 +55,10 @@ async function tourTrail(app, checkScreen) {
   await visitScreen("Day 11");
   await app.pressButton("Add a note");
   await checkScreen("Note editor");
-  await app.pressButton("Discard changes");
+  await app.page.getByRole("textbox", { name: "Note" }).fill("Cold and bright");
+  await app.pressButton("Close");
+  await checkScreen("Discard prompt");
+  await app.pressButton("Discard");
   await app.pressButton("Close");
   await visitScreen("Take a rest", "Rest");
   await app.pressButton("Back");
@@ -73,6 +79,14 @@ async function tourMedia(app, checkScreen) {
   await app.pressButton("Back");
   await visitScreen("Flip-book", /^Flip-book/);
   await app.pressButton("Back");
+  await visitScreen("Day 1", /^Photo, Day 1,/);
+  await visitScreen("Delete this photo?", "Delete photo");
+  await app.pressButton("Keep it");
+  await app.pressButton("Back");
+  await visitScreen(/^The camera/, "Add a photo or clip");
+  await app.pressButton("Back");
+  await visitScreen("Choose a challenge", /Choose a challenge$/);
+  await app.pressButton("Close");
   await app.openTab("Postcards");
   await app.getButton(/^Share/).waitFor();
   await visitScreen("Postcards");

@@ -15,7 +15,7 @@ export function doubleTextSize() {
   });
 }
 
-/** Runs in the page. Lists the visible text that extends past the left or right of the window. */
+/** Runs in the page. Lists the visible text that is truncated or extends past a side of the window. */
 export function listOverflowingText() {
   function isInHorizontalScroller(element) {
     if (element === null) return false;
@@ -25,11 +25,12 @@ export function listOverflowingText() {
     );
   }
 
-  return [...document.querySelectorAll("[dir]")]
+  return [...document.querySelectorAll("[dir]:not(input)")]
     .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'))
     .filter((element) => {
       const { left, right } = element.getBoundingClientRect();
-      return (left < -1 || right > innerWidth + 1) && !isInHorizontalScroller(element);
+      const isOutside = (left < -1 || right > innerWidth + 1) && !isInHorizontalScroller(element);
+      return isOutside || element.scrollWidth > element.clientWidth + 1;
     })
     .map((element) => element.textContent);
 }

@@ -1,14 +1,14 @@
 import { useEffect, useState } from "react";
 import { useDispatch } from "react-redux";
 import { toastShown } from "../../store/toast/toastSlice";
+import { navigateToToday, useWhileFocused } from "../navigation";
 import { useBackupTask } from "./useBackupTask";
 import { useDeviceSummary } from "./useDeviceSummary";
-import { useReturnToToday } from "./useReturnToToday";
 
 /** Picks an export file, holds it for the preview, and imports it. */
 export function useImportFile() {
   const dispatch = useDispatch();
-  const returnToToday = useReturnToToday();
+  const returnToToday = useWhileFocused(navigateToToday);
   const deviceSummary = useDeviceSummary();
   const [archive, setArchive] = useState(null);
   const [selectedSide, setSelectedSide] = useState(null);
@@ -26,7 +26,6 @@ export function useImportFile() {
   });
 
   function closePreview() {
-    if (importTask.isRunning) return;
     importTask.clearError();
     setSelectedSide(null);
     setArchive(null);

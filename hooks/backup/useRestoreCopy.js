@@ -2,13 +2,13 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useDispatch } from "react-redux";
 import { getBackupErrorMessage } from "../../constants/backupMessages";
 import { toastShown } from "../../store/toast/toastSlice";
+import { navigateToToday, useWhileFocused } from "../navigation";
 import { useBackupTask } from "./useBackupTask";
-import { useReturnToToday } from "./useReturnToToday";
 import { STORED_COPY_QUERY_KEY } from "./useStoredCopy";
 
 export function useRestoreCopy(copy, preferredSide) {
   const dispatch = useDispatch();
-  const returnToToday = useReturnToToday();
+  const returnToToday = useWhileFocused(navigateToToday);
   const queryClient = useQueryClient();
 
   return useBackupTask(async ({ engine, onProgress }) => {

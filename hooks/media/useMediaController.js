@@ -21,7 +21,7 @@ export function useMediaController() {
     photoCount: media.timeline.filter(({ type }) => type === "photo").length,
     addMedia: media.isCurrent ? () => openCapture() : null,
     openItem: openViewer,
-    openComparison: () => router.push({ pathname: "/then-and-now", params }),
-    openFlipBook: () => router.push({ pathname: "/flip-book", params }),
+    openComparison: () => router.navigate({ pathname: "/then-and-now", params }),
+    openFlipBook: () => router.navigate({ pathname: "/flip-book", params }),
   };
 }

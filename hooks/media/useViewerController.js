@@ -19,9 +19,6 @@ export function useViewerController() {
   const [deleteItem, isDeleting] = useAsyncAction(async () => {
     if (await dispatch(deleteMedia(item))) goBack();
   });
-  const [saveNote, isSavingNote] = useAsyncAction(async (text) => {
-    if (await dispatch(updateMediaNote(item, text))) setSheet(null);
-  });
 
   return {
     ...media,
@@ -29,8 +26,7 @@ export function useViewerController() {
     selectItem: ({ id }) => router.setParams({ id }),
     sheet,
     setSheet,
-    saveNote,
-    isSavingNote,
+    saveNote: (text) => dispatch(updateMediaNote(item, text)),
     deleteItem,
     isDeleting,
     canRetake: media.isCurrent && item?.date === today,

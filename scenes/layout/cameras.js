@@ -18,8 +18,12 @@ const ARRIVAL_MARGIN = 76;
 const MIN_SKY_SHARE = 0.42;
 const TODAY_FIGURE_SCALE = 1.25;
 
+// Pixels on the map: from the heading down to the beacon, and under the start of the trail.
+const MAP_BEACON_MARGIN = 36;
+const MAP_BOTTOM_MARGIN = 14;
+const MAP_FIGURE_SCALE = 1.1;
+
 // World units.
-const MAP_SKY_HEIGHT = 104;
 const BEACON_CLEARANCE = 36;
 const MAX_STILL_WIDTH = 540;
 const WHOLE_TRAIL_HEIGHT = 660;
@@ -76,14 +80,25 @@ export function getTodayFrame(scene, { dayIndex, width, height, topInset, textBo
   });
 }
 
-/** The whole scene, unfolded, and at least `minHeight` tall. */
-export function getMapFrame(scene, { width, minHeight }) {
+/** The whole trail, folded just enough for its beacon to clear the heading. */
+export function getMapFrame(scene, { width, height, headingHeight }) {
   const zoom = width / WORLD_WIDTH;
-  const stack = stackLayers(scene, { nearForeshortening: 1, openness: 1 });
-  const sceneHeight = (MAP_SKY_HEIGHT - projectBeacon(scene, stack)[1]) * zoom;
-  const height = Math.max(minHeight, Math.round(sceneHeight));
-  return createFrame(
-    projectStack(scene, stack, { width, height, zoom, left: 0, top: -height / zoom }),
+  const landHeight = (height - MAP_BOTTOM_MARGIN - headingHeight - MAP_BEACON_MARGIN) / zoom;
+  const view = { width, height, zoom, left: 0, top: (MAP_BOTTOM_MARGIN - height) / zoom };
+  return createFrame(projectStack(scene, foldToHeight(scene, landHeight), view), {
+    figureScale: MAP_FIGURE_SCALE,
+  });
+}
+
+/** Stacks all layers so that the beacon is at most `landHeight` world units above the start. */
+function foldToHeight(scene, landHeight) {
+  return findBestFit(
+    (fraction) =>
+      stackLayers(scene, {
+        nearForeshortening: lerp(0.34, 1, fraction),
+        openness: lerp(0.1, 1, fraction),
+      }),
+    (stack) => -projectBeacon(scene, stack)[1] <= landHeight,
   );
 }
 
@@ -94,14 +109,7 @@ export function getStillFrame(scene, { width, height, hasTrail, topInset = 0 }) 
   const zoom = width / viewWidth;
   const viewHeight = height / zoom;
   const skyHeight = Math.max(viewHeight * 0.15, topInset / zoom + BEACON_CLEARANCE);
-  const stack = findBestFit(
-    (fraction) =>
-      stackLayers(scene, {
-        nearForeshortening: lerp(0.34, 1, fraction),
-        openness: lerp(0.1, 1, fraction),
-      }),
-    (candidate) => skyHeight - projectBeacon(scene, candidate)[1] <= viewHeight,
-  );
+  const stack = foldToHeight(scene, viewHeight - skyHeight);
   const top = Math.min(-viewHeight, projectBeacon(scene, stack)[1] - skyHeight);
   return createFrame(
     projectStack(scene, stack, { width, height, zoom, left: (WORLD_WIDTH - viewWidth) / 2, top }),

@@ -9,7 +9,7 @@ export const fontFamilies = {
 export const textStyles = {
   hero: { fontFamily: fontFamilies.heading, fontSize: 46, lineHeight: 56 },
   display: { fontFamily: fontFamilies.heading, fontSize: 36, lineHeight: 44 },
-  title: { fontFamily: fontFamilies.heading, fontSize: 28, lineHeight: 35 },
+  title: { fontFamily: fontFamilies.heading, fontSize: 26, lineHeight: 33 },
   heading: { fontFamily: fontFamilies.heading, fontSize: 20, lineHeight: 26 },
   quote: { fontFamily: fontFamilies.italic, fontSize: 18, lineHeight: 26 },
   body: { fontFamily: fontFamilies.regular, fontSize: 16, lineHeight: 23 },

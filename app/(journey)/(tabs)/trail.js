@@ -8,13 +8,18 @@ export default function TrailScreen() {
   const actions = (
     <>
       {summary.status === "active" ? (
-        <Button label="Rest" variant="secondary" isCompact onPress={() => router.push("/rest")} />
+        <Button
+          label="Rest"
+          variant="secondary"
+          isCompact
+          onPress={() => router.navigate("/rest")}
+        />
       ) : null}
       <Button
         label="Progress"
         variant="secondary"
         isCompact
-        onPress={() => router.push("/progress")}
+        onPress={() => router.navigate("/progress")}
       />
     </>
   );

@@ -1,7 +1,6 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { getLandmarks } from "../../../scenes/catalog";
-import { projectPoint } from "../../../scenes/layout/frame";
+import { listMapLabels } from "../../../scenes/layout/mapLabels";
 import { fontFamilies, radii, spacing } from "../../../src/design";
 import { Typography } from "../../ui";
 
@@ -13,19 +12,22 @@ function Spacer({ width }) {
   return <View style={{ flexBasis: width, flexShrink: 1000 / width }} />;
 }
 
-function LandmarkLabels({ frame, lampsOn }) {
-  return getLandmarks(frame.scene.id).map(({ name, dayIndex, labelPoint }) => {
-    const [x, y] = projectPoint(frame.placements[frame.steps[dayIndex - 1].layerIndex], labelPoint);
-    return (
-      <View key={dayIndex} style={[styles.row, { top: y - spacing.sm }]}>
-        <Spacer width={x} />
-        <Typography variant="small" style={[styles.label, lampsOn ? NIGHT_COLORS : DAY_COLORS]}>
-          {name}
-        </Typography>
-        <Spacer width={frame.width - x} />
-      </View>
-    );
-  });
+/** The names are part of the painting and keep its scale. A day's sheet shows them as text. */
+function LandmarkLabels({ frame, walkerDayIndex, lampsOn }) {
+  return listMapLabels(frame, walkerDayIndex).map(({ name, dayIndex, x, y }) => (
+    <View key={dayIndex} style={[styles.row, { top: y - spacing.sm }]}>
+      <Spacer width={x} />
+      <Typography
+        role="img"
+        variant="small"
+        allowFontScaling={false}
+        style={[styles.label, lampsOn ? NIGHT_COLORS : DAY_COLORS]}
+      >
+        {name} · {dayIndex}
+      </Typography>
+      <Spacer width={frame.width - x} />
+    </View>
+  ));
 }
 
 export default memo(LandmarkLabels);

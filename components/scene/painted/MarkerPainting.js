@@ -4,7 +4,7 @@ import { getPresetSkyState } from "../../../scenes/light/skyState";
 import Drawing from "./Drawing";
 
 export default function MarkerPainting({ state, size }) {
-  const marker = MARKERS[state === "pending" ? "today" : state];
+  const marker = MARKERS[state];
   const isLevel = marker === MARKERS.today || marker === MARKERS.future;
   return (
     <Drawing

@@ -21,10 +21,10 @@ export default function TodayPainting({
   height,
   headingWidth,
   headingHeight,
-  isAnimated,
+  isFocused,
 }) {
   const topInset = useSafeAreaInsets().top;
-  const isMoving = useIsMoving(isAnimated);
+  const isMoving = useIsMoving(isFocused);
   const right = Math.max(headingWidth, RESERVED_HEADING_WIDTH);
   const textBox = useMemo(() => ({ right, bottom: headingHeight }), [right, headingHeight]);
   const frame = useMemo(

@@ -8,12 +8,12 @@ function subscribeToAppState(listener) {
 }
 
 /** Whether a scene may move: it is on screen, the app is in front, and motion is not reduced. */
-export function useIsMoving(isAnimated) {
+export function useIsMoving(isFocused) {
   const isInBackground = useSyncExternalStore(
     subscribeToAppState,
     () => AppState.currentState === "background",
   );
   const isMotionReduced = useIsMotionReduced();
   // Deferred, so that a change of tab is painted before either scene renders again.
-  return useDeferredValue(Boolean(isAnimated) && !isInBackground && !isMotionReduced);
+  return useDeferredValue(isFocused && !isInBackground && !isMotionReduced);
 }

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from "react";
 import { Animated } from "react-native";
-import { useIsMotionReduced } from "../../context/AppearanceContext";
-import { motion } from "../../src/design";
+import { useIsMotionReduced } from "../context/AppearanceContext";
+import { motion } from "../src/design";
 
 const TRIGGER_DISTANCE = 64;
 const MAX_DISTANCE = 96;

@@ -1,0 +1,38 @@
+import { getLandmarks, getNextLandmark } from "../catalog.js";
+import { projectPoint } from "./frame.js";
+
+const MILESTONE_INTERVAL = 25;
+
+// Upper bounds in pixels; the walker's are multiplied by its scale.
+const LABEL_SIZE = { width: 104, height: 16 };
+const WALKER_SIZE = { width: 20, height: 42 };
+
+function isOverlapping(first, second) {
+  return (
+    Math.abs(first.x - second.x) < (first.width + second.width) / 2 &&
+    Math.abs(first.y - second.y) < (first.height + second.height) / 2
+  );
+}
+
+/**
+ * Lists the landmarks to name on the map, as { name, dayIndex, x, y }: the next one and the
+ * milestones, except any that would cover the walker or another name.
+ */
+export function listMapLabels(frame, walkerDayIndex) {
+  const { x, y, walkerScale } = frame.steps[walkerDayIndex - 1];
+  const height = WALKER_SIZE.height * walkerScale;
+  const walkerBox = { x, y: y - height / 2, width: WALKER_SIZE.width * walkerScale, height };
+  const milestones = getLandmarks(frame.scene.id).filter(
+    ({ dayIndex }) => dayIndex % MILESTONE_INTERVAL === 0,
+  );
+  const landmarks = [getNextLandmark(frame.scene.id, walkerDayIndex), ...milestones];
+
+  const labels = [];
+  for (const { name, dayIndex, labelPoint } of landmarks.filter(Boolean)) {
+    const placement = frame.placements[frame.steps[dayIndex - 1].layerIndex];
+    const [labelX, labelY] = projectPoint(placement, labelPoint);
+    const label = { name, dayIndex, x: labelX, y: labelY, ...LABEL_SIZE };
+    if (![walkerBox, ...labels].some((box) => isOverlapping(box, label))) labels.push(label);
+  }
+  return labels;
+}
