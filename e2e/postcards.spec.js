@@ -6,6 +6,9 @@ import { BLUE, buildPhotoFile, RED } from "./support/mediaFixtures";
 
 const EXPORT_TIMEOUT_MS = 60_000;
 
+// Without the permission, a notice replaces the camera's controls a moment after they appear.
+test.use({ permissions: ["camera"] });
+
 async function downloadPostcard(app, templateLabel) {
   await app.page.getByRole("radio", { name: templateLabel }).click();
   const downloadPromise = app.page.waitForEvent("download", { timeout: EXPORT_TIMEOUT_MS });
