@@ -14,7 +14,9 @@ export const INTENTIONS = `(i|we)${ADVERB} (want|need|have|plan|hope|intend|aim|
   i${ADVERB} (wanna|gotta|should|must|shall|might|could),
   (im|i am|were)${ADVERB} (going to|gonna|(planning|hoping|trying|aiming|looking|committing) to),
   (ill|i will)${ADVERB}, i${ADVERB} (want|need), ive got to, i commit to, im thinking( of| about)?,
-  im planning on, (what|all) (i want|id like|im going) to do( (each|every) day)? is,
+  im planning on, i was (thinking( of| about)?|(hoping|planning|going) to), for me( [,])? (its|it would be),
+  ive (been (meaning|wanting|trying)|always wanted|decided) to, (i want|id like) to be able to,
+  (what|all) (i${ADVERB} (want|need)|id${ADVERB} like|im going)( to do)?( (each|every) day)? is,
   (my|the) ((main|first|second|third|next|last|other|daily) )?(${GOALS}|1) (is|are|would be|will be)( to)?`;
 
 /** Trimmed from the start of a mission. */
@@ -25,11 +27,11 @@ export const LEAD_INS = `${INTENTIONS},
   well(?! \\w+ed| being), right(?= [,.]| so| i| ok|$), alright, all right, yes, yeah, yep, sure,
   oh, hi, hello, hey, like, maybe, perhaps, probably, definitely, basically, honestly, obviously,
   actually, anyway, just, please, of course, you know, i (think|guess|suppose|mean|reckon),
-  (lets|let me) (see|think|say), lets, what else, first(ly)?(?! thing| \\d| hour| meal| aid),
+  (lets|let me) (see|think|say), lets, (can|could) i, (how|what) about, what else, first(ly)?(?! thing| \\d| hour| meal| aid),
   first (of all|off|up), second(ly)?(?= ,| i), (third|fourth|fifth)(ly)?(?= ,| i), secondly,
   thirdly, next(?! \\. js| days?), then, finally, lastly, last but not least, last(?= ,),
   after that, on top of that, 1 more thing, and, also, plus, but, as well as, &, \\+,
-  number \\d( is)?, thats (about |pretty much )?(it|all|everything)( for now| really)?, thanks,
+  (\\d|a few) things(?= [,:]), number \\d( is)?, thats (about |pretty much )?(it|all|everything)( for now| really)?, thanks,
   thank you(?! notes?| cards?)`;
 
 /** Trimmed from the end of a mission. */
@@ -94,8 +96,11 @@ export const ADVERBIALS = `(before|after|during|until|at(?! least| most)|by|on|i
 /** Actions that only prepare for the verb after "and": "sit down and read". */
 export const PREPARATIONS = `sit( down| still| quietly)?, lie down, go( out| outside| home)?,
   come home, try, get (up|out|outside|home), wake up, head out, step outside, stop, pause,
-  slow down, stand up, wash, plan, prep, cook, weigh, track, log, clean, tidy, rise, warm up, take,
-  pick up a book`;
+  slow down, stand up, rise, warm up, take, pick up a book`;
+
+/** Verbs that can share the object of the verb after "and": "wash and fold the laundry". */
+export const CHORES = `wash, plan, prep, cook, weigh, track, log, clean, tidy, fold, dry, eat, pack,
+  iron, put, record, organi[sz]e, moisturi[sz]e, review, measure, serve, vacuum, dust, declutter`;
 
 /** Words whose full stop does not end a sentence. */
 export const ABBREVIATIONS = "dr, mr, mrs, ms, st, vs, approx, fl, incl";

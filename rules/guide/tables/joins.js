@@ -4,6 +4,7 @@
 import { joinPhrases, NUMBER } from "../phrases.js";
 import {
   ADVERBIALS,
+  CHORES,
   NOUN_MODIFIERS,
   OPEN_ENDINGS,
   PREPARATIONS,
@@ -62,6 +63,11 @@ export const GENERAL_JOINS = [
     before: `^(?!no )${WITHOUT_AMOUNT}.+`,
     after: `(at least |about )?(${NUMBER}|an) (${MINUTES}|${HOURS})${PER_DAY}$`,
   },
+  {
+    example: "run|, walk or cycle for an hour",
+    before: `^${VERB}( [,])?`,
+    after: `${VERB} or ${VERB}`,
+  },
   { example: "read|, ten pages", before: "^read(ing)?( [,])?", after: `\\d+ pages${PER_DAY}$` },
   {
     example: "run|, 5 km",
@@ -85,6 +91,12 @@ export const COMMA_JOINS = [
 
 export const CONJUNCTION_JOINS = [
   { example: "sit down| and read", before: `^${joinPhrases(PREPARATIONS)}`, after: ANYTHING },
+  { example: "wash| and dry the dishes", before: `^${joinPhrases(CHORES)}`, after: CHORES },
+  {
+    example: "feed| and walk the dog",
+    before: "^(feed|brush|empty|check)",
+    after: `${VERB} (the|my)`,
+  },
   { example: "eat between 12| and 8 pm", before: "between \\S+( [ap]\\.?m\\.?)?", after: ANYTHING },
   {
     example: "do my morning| and evening skincare",

@@ -17,7 +17,8 @@ export const EXERCISES = `work ?outs?, working out, exercis(es?|ing), excercise,
   lacrosse, baseball, softball, wrestling, sparring, fencing, frisbee, canoe(ing)?,
   trampolin(e|ing), hyrox, f 45, orange ?theory, body ?pump, plyometrics, handstands?, wall sits?,
   dead hangs?, glutes?, curls, hula hoop(ing)?, trek(king)?, (upper|lower) body, emom, amrap,
-  hoops, qi ?gong, (water|aqua) (aerobics|polo), step class`;
+  hoops, qi ?gong, (water|aqua) (aerobics|polo), step class, horse ?(back )?riding, rehab,
+  physical therapy, \\d a side`;
 
 export const FOODS = `foods?, meals?, snacks?, sugars?, sugary, sweets, sweeteners?, candy,
   chocolates?, desserts?, puddings?, cakes?, biscuits?, cookies?, pastr(y|ies), do(ugh)?nuts?,
@@ -45,13 +46,14 @@ export const KIND_KEYWORDS = {
     (take|climb|use) the stairs, flights of stairs, play squash, couch to 5 k, c 25 k,
     (in|to) the pool, heart rate, my pt`,
   water:
-    "water, h2o, hydrat(e|ed|ion|ing), fluids, nalgenes?, hydro ?flasks?, stanley( cups?)?, agua, 💧, 💦",
+    "water, h2o, hydrat(e|ed|ion|ing), fluids, nalgenes?, hydro ?flasks?, stanley( cups?)?, (oz|ounce) (tumbler|jug|flask)s?, agua, 💧, 💦",
   mindful: `medit?at(e|es|ion|ions|ing), mindful(ness)?, breath(e|s|ing|work)?, pranayama,
     body scan, yoga nidra, zazen, vipassana, headspace, calm app, insight timer, pray(ers?|ing)?,
     rosary, devotion(al)?s?, chant(ing)?, mantras?, affirmations?, visuali[sz](e|ation|ing),
     gratitude, grateful, thankful, journal(l?ing)?, reflect(ion|ing)?, silence, stillness,
     quiet time, (sit|sitting|be) (still|quiet|quietly), walking meditation, grounding, zen, tm,
-    blessings, loving kindness, being present, sala[ht], dhikr, contemplat(e|ion), 🧘`,
+    blessings, loving kindness, being present, sala[ht], dhikr, contemplat(e|ion), 🧘,
+    sit with (my|the) (thoughts|feelings|breath), waking up app, \\d good things`,
   photo: `photos?, photograph(s|y)?, pictures?(?! my| yourself), pics?, selfies?, snapshots?,
     (gym|workout|body|fitness) (selfie|photo|pic),
     (progress|body|mirror) (videos?|shots?|clips?|snaps?),
@@ -59,7 +61,7 @@ export const KIND_KEYWORDS = {
     (record|film|take|shoot|make|capture) (\\S+ ){0,4}(video|clip|vlog|time ?lapse), 📸, 📷, 🤳`,
   reading: `(re)?read(s|ing)?, audio ?books?, audible, kindle, e ?books?, paperbacks?, hardbacks?,
     non ?fiction, bible, scriptures?, quran, koran, torah, psalms?, newspapers?,
-    bedtime stor(y|ies), 📖, 📚`,
+    bedtime stor(y|ies), blinkist, 📖, 📚`,
   diet: `${FOODS}, diet(ing)?, eat(s|ing)?, snacking, nutrition, calories?, k?cals?, macros?,
     deficit, keto, paleo, vegan, vegetarian, pescatarian, carnivore, plant based, meatless,
     whole 30, portions?, fasting, fast (for|until|from|between|\\d+),
@@ -77,7 +79,7 @@ export const KIND_KEYWORDS = {
     (cold|ice|hot) water (showers?|face|plunge|dip|therapy|bath|immersion),
     (dogs?|cats?|pets?) water, (save|waste less|use less) water, water bill, feed ${DETERMINER},
     wash my face,
-    run ${DETERMINER} (\\w+ )?(load|bath|dishwasher|washing|laundry|errand|business|meeting|tests?|vacuum|hoover|backup|numbers|reports?|script|shop|scan|wash|campaign|blog|payroll),
+    run ${DETERMINER} (\\w+ ){0,2}(stand ?up|check|review|workshop|session with|load|bath|dishwasher|washing|laundry|errand|business|meeting|tests?|vacuum|hoover|backup|numbers|reports?|script|shop|scan|wash|campaign|blog|payroll),
     run (errands|through|payroll), running late, walk (through|away), work out (how|what|why),
     work out ${DETERMINER} (?!moment|legs|arms|abs|core|body|upper|lower|day|\\d|hour|little|bit)[a-z]+,
     ^(clean|tidy|wash|fix|repair|empty|sell|declutter|organi[sz]e|book) ${DETERMINER}, bird bath,
@@ -89,7 +91,8 @@ export const KIND_KEYWORDS = {
     watch(ing)? (\\S+ ){0,2}(football|sports?|tennis), surf(ing)? the (web|internet),
     (no|stop|dont) read(ing)?, sight read(ing)?, school run, blood sugar, candy crush,
     exercise (patience|restraint|caution|my (brain|mind)), stretch my (budget|mind|brain),
-    silence (my|the)`,
+    silence (my|the), lift (\\w+ ){1,2}(mood|spirits), stretch (\\w+ ){1,2}comfort zone,
+    exercise my (french|spanish|german|italian|creativity|memory|willpower)`,
 };
 
 /** Consulted only if no keyword above matches. */
@@ -102,7 +105,7 @@ export const WEAK_KIND_KEYWORDS = {
   reading: "books?(?! (a|an|my|the|1) (?!day|week|month|night)), novels?, chapters?, articles?",
   diet: "breakfast, lunch, dinner, servings, processed, fried, 🥗",
   other: `writ(e|ing), draft, edit, draw(ing)?, sketch(ing)?, paint(ing)?, colou?r(ing)?, fill,
-    translate, morning pages, work on, clean, tidy, wash, save, call, (catch|take) the`,
+    translate, polish, morning pages, work on, clean, tidy, wash, save, call, (catch|take) the`,
 };
 
 /** The kind that a unit implies when no keyword matches: "three litres a day". */

@@ -69,7 +69,8 @@ export const REFUSALS = `no(?! idea| opinion| clue| preference| problem), nope, 
   not (really|for me|interested|now|this time|at all|bothered|necessary|needed|keen|taking|doing),
   (dont|do not|wont) (really )?(want|need|like|do|take|bother|think so|be taking),
   im (good|fine|ok|okay), leave (it|that|them|the \\w+) out, forget (it|the),
-  (absolutely|definitely|probably|prefer) not, arent (for me|my thing), hate, 0`;
+  (absolutely|definitely|probably|prefer) not, (arent|isnt|not) (really )?(for me|my thing), hate, 0,
+  not (into|a (big )?fan|comfortable|ready), lets not`;
 
 /** Phrases that name no particular days, or that contain a refusal word and are no refusal. */
 export const VAGUE_PHRASES = `(twice|[2-6] (times|days|x)|few times) (a |per |each |every )?(week|month|weekly),
