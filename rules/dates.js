@@ -9,6 +9,11 @@ export function toLocalDate(instant) {
   return lightFormat(instant, "yyyy-MM-dd");
 }
 
+/** Returns false for a day that its month does not have, such as 2027-02-30. */
+export function isExistingDate(date) {
+  return new Date(date).getUTCDate() === Number(date.slice(-2));
+}
+
 export function addDays(date, dayCount) {
   return new Date(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
 }

@@ -72,6 +72,19 @@ export function updateRow(connection, table, id, changes) {
   ]);
 }
 
+/**
+ * Reads the rows of `table` that `sql` selects. They cross the bridge as one JSON text, which is
+ * several times faster than column by column.
+ */
+export async function readRowsInBulk(connection, table, sql, parameters) {
+  const entries = TABLE_COLUMNS[table].map((column) => `'${column}', ${column}`);
+  const { json } = await connection.getFirstAsync(
+    `SELECT json_group_array(json_object(${entries.join(", ")})) AS json FROM (${sql})`,
+    parameters,
+  );
+  return JSON.parse(json);
+}
+
 export function deleteRow(connection, table, id) {
   return connection.runAsync(`DELETE FROM ${table} WHERE id = ?`, [id]);
 }

@@ -1,9 +1,10 @@
-import { insertRows, parseMissionRow, updateRow } from "./rows";
+import { insertRows, parseMissionRow, readRowsInBulk, updateRow } from "./rows";
 
 // The SELECT statement of each table in a snapshot. Health values and sources are excluded here.
 const SNAPSHOT_QUERIES = {
   missions: "SELECT * FROM missions WHERE challengeId = ?1 ORDER BY sortOrder, id",
-  ticks: `SELECT date, missionId, iif(source = 'health', 'tap', source) AS source, at FROM ticks
+  ticks: `SELECT challengeId, date, missionId, iif(source = 'health', 'tap', source) AS source, at
+          FROM ticks
           WHERE challengeId = ?1 AND missionId IN (SELECT id FROM missions WHERE challengeId = ?1)`,
   amounts: `SELECT * FROM amounts
             WHERE challengeId = ?1 AND missionId IN (SELECT id FROM missions WHERE challengeId = ?1)
@@ -17,6 +18,9 @@ const SNAPSHOT_QUERIES = {
 
 export const SNAPSHOT_TABLES = Object.keys(SNAPSHOT_QUERIES);
 
+// The largest tables. Neither has a REAL column, which SQLite's JSON would round to 15 digits.
+const BULK_TABLES = ["ticks", "dateMarks"];
+
 // A merge keeps the rows of these tables from both sides. The value is the table's key column.
 const UNION_KEY_COLUMNS = { media: "id", notes: "date" };
 
@@ -24,7 +28,9 @@ const UNION_KEY_COLUMNS = { media: "id", notes: "date" };
 export async function readSnapshotTables(connection, challengeId) {
   const tables = {};
   for (const [table, sql] of Object.entries(SNAPSHOT_QUERIES)) {
-    tables[table] = await connection.getAllAsync(sql, [challengeId]);
+    tables[table] = BULK_TABLES.includes(table)
+      ? await readRowsInBulk(connection, table, sql, [challengeId])
+      : await connection.getAllAsync(sql, [challengeId]);
   }
   return { ...tables, missions: tables.missions.map(parseMissionRow) };
 }

@@ -1,9 +1,8 @@
-import { isValid } from "date-fns/isValid";
-import { parseISO } from "date-fns/parseISO";
 import * as v from "valibot";
 import { MISSION_KINDS } from "../../rules/challenge/missions";
 import { DATE_MARK_KINDS } from "../../rules/challenge/traceChallenge";
 import { POLICIES } from "../../rules/challenge/traceJourney";
+import { isExistingDate } from "../../rules/dates";
 import {
   CHALLENGE_LENGTH_DAYS,
   countCharacters,
@@ -22,7 +21,7 @@ export const dateSchema = v.pipe(
   v.isoDate(),
   v.minValue("1969-12-31"),
   v.maxValue("2199-12-31"),
-  v.check((text) => isValid(parseISO(text))),
+  v.check(isExistingDate),
 );
 // UTC only, because instants are sorted as text.
 const instantSchema = v.pipe(v.string(), v.isoTimestamp(), v.regex(/T.+Z$/));
