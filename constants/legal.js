@@ -8,6 +8,10 @@ export const PRIVACY_SECTIONS = [
     text: "Speech is turned into text on the phone. Where that isn’t possible, the guide asks you to type. The guide’s audio is never stored or sent.",
   },
   {
+    title: "Widgets, shortcuts and reminders",
+    text: "To show them, Cairnlight hands your phone the names of your missions and today’s ticks. They can appear on your home and lock screens, and an iPhone may include the widget’s list in its backup. What you say to Siri or Google Assistant is handled by Apple or Google.",
+  },
+  {
     title: "Health",
     text: "If you switch it on, Cairnlight reads workouts, water and mindful minutes from today and yesterday to suggest them against your missions. It never writes to your health store. Health readings never leave the phone and are in no copy or export; only the tick that you confirm is.",
   },

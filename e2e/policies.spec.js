@@ -45,6 +45,18 @@ test("finishing yesterday from the miss dialog lifts a reset", async ({ app }) =
   await expect(app.getDialog()).toBeHidden();
 });
 
+test("the miss dialog waits for a sheet that was left open overnight", async ({ app, page }) => {
+  await app.openApp({ now: "2027-01-06T22:00", journey: { dayIndex: 3 } });
+  await app.pressButton("Log an amount: Read ten pages");
+  await expect(app.getHeading("Read ten pages")).toBeVisible();
+
+  await app.setClock("2027-01-07T07:00");
+  await expect(page.locator("[aria-modal]")).toHaveAttribute("aria-label", "Read ten pages");
+  await app.pressButton("Close");
+
+  await expect(app.getHeading("Yesterday is forgiven")).toBeVisible();
+});
+
 test("one dialog covers a whole absence and shows once", async ({ app }) => {
   await app.openApp({ now: "2027-01-06T09:00", journey: { dayIndex: 3, policy: "freeze" } });
   await app.setClock("2027-01-09T09:00");

@@ -44,6 +44,7 @@ export function useLogMissionController() {
     missions: matches.length > 0 ? matches : missions,
     hasOtherMissions: matches.length > 0 && matches.length < missions.length,
     tickedIds,
+    isDayDone: missions.every(({ id }) => tickedIds.includes(id)),
     isSaving,
     tickMission,
     showAllMissions: () => setRejectedQuery(query),

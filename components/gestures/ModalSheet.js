@@ -5,6 +5,7 @@ import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } fr
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useThemedStyles } from "../../context/AppearanceContext";
+import { useModalTurn } from "../../hooks/useModalTurn";
 import { layout, motion, radii, spacing } from "../../src/design";
 import Toast from "../frame/Toast";
 import RoundButton from "../ui/RoundButton";
@@ -25,7 +26,7 @@ function SheetHandle() {
 }
 
 /**
- * A modal bottom sheet, open while it is mounted.
+ * A modal bottom sheet, open while it is mounted. It waits for any earlier sheet to close.
  *
  * `onClose` runs on the close button, the scrim, a drag down, Escape and Android's back button.
  * With `hasUnsavedInput` the sheet asks first, and while `isBusy` it cannot be closed.
@@ -46,6 +47,8 @@ export default function ModalSheet({
   const styles = useThemedStyles(buildStyles);
   const scrollRef = useRef(null);
   const [isCloseRequested, setIsCloseRequested] = useState(false);
+  const hasTurn = useModalTurn();
+  if (!hasTurn) return null;
 
   function requestClose() {
     if (isBusy) return;
@@ -56,6 +59,11 @@ export default function ModalSheet({
     Keyboard.dismiss();
     scrollRef.current.scrollTo({ y: 0, animated: false });
     setIsCloseRequested(true);
+  }
+
+  function discardInput() {
+    setIsCloseRequested(false);
+    onClose();
   }
 
   function handleSnap(index) {
@@ -115,7 +123,10 @@ export default function ModalSheet({
                     />
                   </View>
                   {isCloseRequested && hasUnsavedInput ? (
-                    <DiscardPrompt onKeep={() => setIsCloseRequested(false)} onDiscard={onClose} />
+                    <DiscardPrompt
+                      onKeep={() => setIsCloseRequested(false)}
+                      onDiscard={discardInput}
+                    />
                   ) : null}
                   {children}
                   {footer ? <View style={styles.footer}>{footer}</View> : null}

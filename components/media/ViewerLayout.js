@@ -1,13 +1,14 @@
 import PencilLine from "lucide-react-native/icons/pencil-line";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import Trash from "lucide-react-native/icons/trash";
+import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { useViewerController } from "../../hooks/media/useViewerController";
 import { getAspectRatio } from "../../rules/media/dimensions";
 import { spacing } from "../../src/design";
 import { formatDate } from "../../utils/format";
-import { NoteSheet } from "../notes";
-import { Button, ConfirmSheet, RoundButton, Typography } from "../ui";
+import { NoteForm } from "../notes";
+import { Button, ConfirmSheet, RoundButton, Sheet, Typography } from "../ui";
 import Filmstrip from "./Filmstrip";
 import FittedFrame from "./FittedFrame";
 import { frameStyles } from "./frameStyles";
@@ -17,11 +18,12 @@ import { formatDayTitle, TYPE_NOUNS } from "./mediaLabels";
 import MediaPage from "./MediaPage";
 
 export default function ViewerLayout() {
-  const { item, sheet, setSheet, timeline, ...viewer } = useViewerController();
+  const { item, noteEditor, timeline, ...viewer } = useViewerController();
+  const noteInputRef = useRef(null);
 
   if (!item) {
     // A deleted item leaves the store just before this screen closes.
-    const status = sheet === "delete" ? "loading" : viewer.status;
+    const status = viewer.isDeleteRequested ? "loading" : viewer.status;
     return (
       <MediaPage title="Media" onBack={viewer.goBack}>
         <MediaFallback
@@ -40,7 +42,7 @@ export default function ViewerLayout() {
       title={formatDayTitle(item)}
       subtitle={formatDate(item.date, "EEEE d MMMM yyyy")}
       headerRight={
-        <RoundButton icon={Trash} label={`Delete ${noun}`} onPress={() => setSheet("delete")} />
+        <RoundButton icon={Trash} label={`Delete ${noun}`} onPress={viewer.requestDelete} />
       }
       onBack={viewer.goBack}
     >
@@ -66,7 +68,7 @@ export default function ViewerLayout() {
           icon={PencilLine}
           variant="secondary"
           isCompact
-          onPress={() => setSheet("note")}
+          onPress={noteEditor.startEditing}
         />
         {viewer.canRetake ? (
           <Button
@@ -78,15 +80,12 @@ export default function ViewerLayout() {
           />
         ) : null}
       </View>
-      {sheet === "note" ? (
-        <NoteSheet
-          title="Your note"
-          note={item.note ?? ""}
-          onSave={viewer.saveNote}
-          onClose={() => setSheet(null)}
-        />
+      {noteEditor.isEditing ? (
+        <Sheet title="Your note" initialFocusRef={noteInputRef} {...noteEditor.sheetProps}>
+          <NoteForm ref={noteInputRef} editor={noteEditor} />
+        </Sheet>
       ) : null}
-      {sheet === "delete" ? (
+      {viewer.isDeleteRequested ? (
         <ConfirmSheet
           title={`Delete this ${noun}?`}
           message="It goes for good, along with its note. The day’s ticks stay as they are."
@@ -94,7 +93,7 @@ export default function ViewerLayout() {
           cancelLabel="Keep it"
           isBusy={viewer.isDeleting}
           onConfirm={viewer.deleteItem}
-          onClose={() => setSheet(null)}
+          onClose={viewer.cancelDelete}
         />
       ) : null}
     </MediaPage>

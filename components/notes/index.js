@@ -1,1 +1,1 @@
-export { default as NoteSheet } from "./NoteSheet";
+export { default as NoteForm } from "./NoteForm";

@@ -1,3 +1,4 @@
+import Constants from "expo-constants";
 import Bell from "lucide-react-native/icons/bell";
 import CloudSun from "lucide-react-native/icons/cloud-sun";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
@@ -35,7 +36,7 @@ export default function LinkGroups({ areRemindersOn, backupLabel, healthLabel, l
         <LinkRow icon={CloudUpload} label="Cloud copy" value={backupLabel} href="/cloud-copy" />
         <LinkRow icon={FileDown} label="Export and import" href="/data" />
       </ListGroup>
-      <ListGroup title="Cairnlight">
+      <ListGroup title={`Cairnlight ${Constants.expoConfig.version}`}>
         <LinkRow icon={Ticket} label="Plan" value={describePlan(plan)} href="/paywall" />
         <LinkRow icon={MessageSquare} label="Send feedback" href="/feedback" />
         <LinkRow icon={ShieldCheck} label="Privacy" href="/privacy" />

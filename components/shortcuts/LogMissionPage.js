@@ -1,3 +1,4 @@
+import Footprints from "lucide-react-native/icons/footprints";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import { useLogMissionController } from "../../hooks/useLogMissionController";
 import { KIND_ICONS } from "../missions/kinds";
@@ -29,6 +30,17 @@ export default function LogMissionPage() {
   if (refusalMessage) {
     return (
       <MessageScreen icon={Hourglass} title="Nothing to tick just now" message={refusalMessage}>
+        {todayButton}
+      </MessageScreen>
+    );
+  }
+  if (match === null && controller.isDayDone && !isSaving) {
+    return (
+      <MessageScreen
+        icon={Footprints}
+        title="Nothing left to tick"
+        message="Every mission is done for today."
+      >
         {todayButton}
       </MessageScreen>
     );

@@ -1,14 +1,14 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { DAY_STATE_DESCRIPTIONS, DAY_STATE_LABELS } from "../../constants/dayStates";
+import { useNoteEditor } from "../../hooks/useNoteEditor";
 import { getLandmarkAt } from "../../scenes/catalog";
 import { spacing } from "../../src/design";
 import { formatDate } from "../../utils/format";
 import { DayMedia } from "../media";
-import { NoteSheet } from "../notes";
+import { NoteForm } from "../notes";
 import { StepMarker } from "../scene";
 import { Button, Card, RoundButton, Sheet, Typography } from "../ui";
 
@@ -25,19 +25,15 @@ export default function DaySheet({
   onClose,
   children,
 }) {
-  const [isEditingNote, setIsEditingNote] = useState(false);
+  const noteEditor = useNoteEditor(note, onSaveNote);
   const title = `Day ${day.dayIndex}`;
   const subtitle = `${formatDate(day.date, "EEEE d MMMM")} · ${getLandmarkAt(challenge.sceneId, day.dayIndex).name}`;
 
-  if (isEditingNote) {
+  if (noteEditor.isEditing) {
     return (
-      <NoteSheet
-        title={title}
-        subtitle={subtitle}
-        note={note}
-        onSave={onSaveNote}
-        onClose={() => setIsEditingNote(false)}
-      />
+      <Sheet title={title} subtitle={subtitle} {...noteEditor.sheetProps}>
+        <NoteForm editor={noteEditor} autoFocus />
+      </Sheet>
     );
   }
 
@@ -56,7 +52,7 @@ export default function DaySheet({
           icon={NotebookPen}
           variant="secondary"
           isCompact
-          onPress={() => setIsEditingNote(true)}
+          onPress={noteEditor.startEditing}
           style={styles.noteButton}
         />
       )}

@@ -43,7 +43,7 @@ async function tourToday(app, checkScreen) {
   await visitScreen("The light is yours");
   await visitScreen("You walked all the way", "Stay a while");
   await app.page.goto("/log");
-  await visitScreen("Which mission?");
+  await visitScreen("Nothing left to tick");
 }
 
 async function tourTrail(app, checkScreen) {

@@ -5,6 +5,7 @@ import { selectActiveDate } from "../../store/journey/selectors";
 import { deleteMedia, updateMediaNote } from "../../store/media/mediaThunks";
 import { navigateBack } from "../navigation";
 import { useAsyncAction } from "../useAsyncAction";
+import { useNoteEditor } from "../useNoteEditor";
 import { useMediaTimeline } from "./useMediaTimeline";
 
 export function useViewerController() {
@@ -12,7 +13,7 @@ export function useViewerController() {
   const params = useLocalSearchParams();
   const media = useMediaTimeline(params.challengeId);
   const today = useSelector(selectActiveDate);
-  const [sheet, setSheet] = useState(null);
+  const [isDeleteRequested, setIsDeleteRequested] = useState(false);
   const item = media.timeline.find(({ id }) => id === params.id);
   const goBack = () => navigateBack("/media");
 
@@ -24,9 +25,10 @@ export function useViewerController() {
     ...media,
     item,
     selectItem: ({ id }) => router.setParams({ id }),
-    sheet,
-    setSheet,
-    saveNote: (text) => dispatch(updateMediaNote(item, text)),
+    noteEditor: useNoteEditor(item?.note ?? "", (text) => dispatch(updateMediaNote(item, text))),
+    isDeleteRequested,
+    requestDelete: () => setIsDeleteRequested(true),
+    cancelDelete: () => setIsDeleteRequested(false),
     deleteItem,
     isDeleting,
     canRetake: media.isCurrent && item?.date === today,

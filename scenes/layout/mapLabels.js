@@ -1,3 +1,4 @@
+import { CHALLENGE_LENGTH_DAYS } from "../../rules/limits.js";
 import { getLandmarks, getNextLandmark } from "../catalog.js";
 import { projectPoint } from "./frame.js";
 
@@ -6,12 +7,20 @@ const MILESTONE_INTERVAL = 25;
 // Upper bounds in pixels; the walker's are multiplied by its scale.
 const LABEL_SIZE = { width: 104, height: 16 };
 const WALKER_SIZE = { width: 20, height: 42 };
+const BEACON_LABEL_DISTANCE = 76;
 
 function isOverlapping(first, second) {
   return (
     Math.abs(first.x - second.x) < (first.width + second.width) / 2 &&
     Math.abs(first.y - second.y) < (first.height + second.height) / 2
   );
+}
+
+function placeLabel(frame, { name, dayIndex, labelPoint }) {
+  const [x, y] = projectPoint(frame.placements[frame.steps[dayIndex - 1].layerIndex], labelPoint);
+  // The last layer shrinks as it folds, which would slide its name over the beacon.
+  const maxX = dayIndex === CHALLENGE_LENGTH_DAYS ? frame.beacon[0] - BEACON_LABEL_DISTANCE : x;
+  return { name, dayIndex, x: Math.min(x, maxX), y, ...LABEL_SIZE };
 }
 
 /**
@@ -28,10 +37,8 @@ export function listMapLabels(frame, walkerDayIndex) {
   const landmarks = [getNextLandmark(frame.scene.id, walkerDayIndex), ...milestones];
 
   const labels = [];
-  for (const { name, dayIndex, labelPoint } of landmarks.filter(Boolean)) {
-    const placement = frame.placements[frame.steps[dayIndex - 1].layerIndex];
-    const [labelX, labelY] = projectPoint(placement, labelPoint);
-    const label = { name, dayIndex, x: labelX, y: labelY, ...LABEL_SIZE };
+  for (const landmark of landmarks.filter(Boolean)) {
+    const label = placeLabel(frame, landmark);
     if (![walkerBox, ...labels].some((box) => isOverlapping(box, label))) labels.push(label);
   }
   return labels;
