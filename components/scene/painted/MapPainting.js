@@ -1,13 +1,10 @@
 import { useDeferredValue, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { getMapFrame } from "../../../scenes/layout/cameras";
 import { getScene } from "../../../scenes/registry";
-import FadingPainting from "./FadingPainting";
 import LandmarkLabels from "./LandmarkLabels";
-import Precipitation from "./Precipitation";
+import LivePainting from "./LivePainting";
 import StepButtons from "./StepButtons";
-import { useIsMoving } from "./useIsMoving";
 
 export default function MapPainting({
   sceneId,
@@ -19,8 +16,6 @@ export default function MapPainting({
   isFocused,
   onStepPress,
 }) {
-  const topInset = useSafeAreaInsets().top;
-  const isMoving = useIsMoving(isFocused);
   const textBox = useMemo(() => ({ right: width, bottom: headingHeight }), [width, headingHeight]);
   const frame = useMemo(
     () => getMapFrame(getScene(sceneId), { width, height, headingHeight }),
@@ -31,27 +26,20 @@ export default function MapPainting({
 
   return (
     <View style={StyleSheet.absoluteFill}>
-      <FadingPainting
+      <LivePainting
         key={sceneId}
         frame={frame}
         skyState={skyState}
         trail={trail}
         textBox={textBox}
-        zenithY={topInset}
-        isMoving={isMoving}
+        isFocused={isFocused}
       >
         <LandmarkLabels
           frame={frame}
           walkerDayIndex={trail.walkerDayIndex}
           lampsOn={skyState.palette.lampsOn}
         />
-      </FadingPainting>
-      <Precipitation
-        conditions={skyState.palette.conditions}
-        width={width}
-        height={height}
-        isMoving={isMoving}
-      />
+      </LivePainting>
       {buttonTrail ? (
         <StepButtons frame={frame} trail={buttonTrail} onStepPress={onStepPress} />
       ) : null}

@@ -5,9 +5,7 @@ import { getTodayFrame } from "../../../scenes/layout/cameras";
 import { isOverTerrain } from "../../../scenes/layout/frame";
 import { getScene } from "../../../scenes/registry";
 import { radii, spacing } from "../../../src/design";
-import FadingPainting from "./FadingPainting";
-import Precipitation from "./Precipitation";
-import { useIsMoving } from "./useIsMoving";
+import LivePainting from "./LivePainting";
 
 // Wide enough for every caption, so that a new caption does not move the land.
 const RESERVED_HEADING_WIDTH = 244;
@@ -24,17 +22,15 @@ export default function TodayPainting({
   isFocused,
 }) {
   const topInset = useSafeAreaInsets().top;
-  const isMoving = useIsMoving(isFocused);
   const right = Math.max(headingWidth, RESERVED_HEADING_WIDTH);
   const textBox = useMemo(() => ({ right, bottom: headingHeight }), [right, headingHeight]);
   const frame = useMemo(
     () => getTodayFrame(getScene(sceneId), { dayIndex, width, height, topInset, textBox }),
     [sceneId, dayIndex, width, height, topInset, textBox],
   );
-  const { conditions, sky } = skyState.palette;
   const needsPlate = isOverTerrain(frame, { right: headingWidth, bottom: headingHeight });
   const plate = {
-    backgroundColor: sky[1],
+    backgroundColor: skyState.palette.sky[1],
     height: headingHeight - topInset,
     top: topInset + spacing.sm,
     width: headingWidth,
@@ -42,16 +38,14 @@ export default function TodayPainting({
 
   return (
     <View style={StyleSheet.absoluteFill}>
-      <FadingPainting
+      <LivePainting
         key={sceneId}
         frame={frame}
         skyState={skyState}
         trail={trail}
         textBox={textBox}
-        zenithY={topInset}
-        isMoving={isMoving}
+        isFocused={isFocused}
       />
-      <Precipitation conditions={conditions} width={width} height={height} isMoving={isMoving} />
       {needsPlate ? <View style={[styles.plate, plate]} /> : null}
     </View>
   );
