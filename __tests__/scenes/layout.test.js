@@ -55,9 +55,12 @@ describe.each(SCENE_IDS)("%s", (sceneId) => {
     expect(dayIndexes).toEqual([getNextLandmark(sceneId, 1).dayIndex, 25, 50, 75]);
   });
 
-  test("the map names a milestone once when it is also the next landmark", () => {
-    const dayIndexes = listMapLabels(mapFrame, 20).map(({ dayIndex }) => dayIndex);
-    expect(dayIndexes).toEqual([25, 50, 75]);
+  test("the map never names a landmark twice", () => {
+    const hasDuplicateName = (dayIndex) => {
+      const names = listMapLabels(mapFrame, dayIndex).map(({ name }) => name);
+      return new Set(names).size < names.length;
+    };
+    expect(DAY_INDEXES.filter(hasDuplicateName)).toEqual([]);
   });
 
   test("a tap beside a step picks that step", () => {
