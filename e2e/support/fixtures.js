@@ -15,8 +15,12 @@ export const test = base.extend({
 });
 
 export async function expectNoAxeViolations(page) {
-  // The app has no frames, so the extra page that the default mode opens for them is skipped.
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  // Legacy mode skips the extra page that axe opens for frames, which the app does not have.
+  // `resultTypes` runs every rule but builds no selectors for the nodes that pass.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ["violations"] })
+    .analyze();
   const summaries = violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html }) => `${id}: ${html}`),
   );
