@@ -79,8 +79,8 @@ test.describe(`cloud copy on ${SERVER_NAME}`, () => {
     browser,
   }) => {
     const device = await reinstallApp(browser, { keychainSecrets: await readKeychain(app) });
-    await expect(device.page.getByText(TITLE)).toBeVisible();
-    await expect(device.page.getByText("Day 20 of 75 · saved 23 Jan 2027")).toBeVisible();
+    await expect(device.getText(TITLE)).toBeVisible();
+    await expect(device.getText("Day 20 of 75 · saved 23 Jan 2027")).toBeVisible();
     await expectNoAxeViolations(device.page);
 
     await device.pressButton("Restore");
@@ -98,7 +98,7 @@ test.describe(`cloud copy on ${SERVER_NAME}`, () => {
     const field = device.page.getByRole("textbox", { name: "Recovery code" });
     await field.fill(recoveryCode.replace(/^./, (first) => (first === "7" ? "8" : "7")));
     await device.pressDialogButton("Find my copy");
-    await expect(device.page.getByText(/One of those characters/)).toBeVisible();
+    await expect(device.getText(/One of those characters/)).toBeVisible();
     await expectNoAxeViolations(device.page);
 
     await field.fill(recoveryCode.toLowerCase());
@@ -149,7 +149,7 @@ test.describe(`cloud copy on ${SERVER_NAME}`, () => {
     await app.pressButton("Enter a recovery code");
     await page.getByRole("textbox", { name: "Recovery code" }).fill(recoveryCode);
     await app.pressDialogButton("Find my copy");
-    await expect(page.getByText(/There’s no cloud copy for this code/)).toBeVisible();
+    await expect(app.getText(/There’s no cloud copy for this code/)).toBeVisible();
   });
 
   test("the snapshot, decrypted as documented, holds no health value", async () => {

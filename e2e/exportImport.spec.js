@@ -53,11 +53,11 @@ test("an import over a journey refuses a truncated file and previews a valid one
   await app.openApp({ now: NOW, journey: { dayIndex: 3 } });
   await openSettingsRow(app, "Export and import");
   await pickFile(app, buffer.subarray(0, buffer.length / 2));
-  await expect(page.getByText(/That file is cut off/)).toBeVisible();
+  await expect(app.getText(/That file is cut off/)).toBeVisible();
   await expectNoAxeViolations(page);
 
   await pickFile(app, buffer);
-  await expect(page.getByText("In the file: 1 challenge, 2 pictures, 0 notes")).toBeVisible();
+  await expect(app.getText("In the file: 1 challenge, 2 pictures, 0 notes")).toBeVisible();
   await page.getByRole("radio", { name: /^The file.*Day 20 of/ }).click();
   await expectNoAxeViolations(page);
   await app.pressDialogButton("Import");
@@ -69,5 +69,5 @@ test("a release build without a backend says so and imports a file", async ({ ap
   await page.goto(RELEASE_URL);
   await importFile(app, await createSampleExport());
   await openSettingsRow(app, "Cloud copy");
-  await expect(page.getByText(/This build of Cairnlight has no server/)).toBeVisible();
+  await expect(app.getText(/This build of Cairnlight has no server/)).toBeVisible();
 });

@@ -26,7 +26,7 @@ test("feedback carries exactly the diagnostics that were shown", async ({ app, p
   await expectNoAxeViolations(page);
   await app.pressButton("Send");
 
-  await expect(page.getByText(SENT_MESSAGE)).toBeVisible();
+  await expect(app.getText(SENT_MESSAGE)).toBeVisible();
   const [{ diagnostics }] = await listReceivedMessages(request, text);
   expect(Object.values(diagnostics)).toEqual(shownValues);
   expect(diagnostics).toEqual({
@@ -48,9 +48,9 @@ test("feedback written during an outage arrives once after a restart", async ({
   await openFeedback(app, { backendFailure: true });
   await getMessageField(page).fill(text);
   await app.pressButton("Send");
-  await expect(page.getByText(/^Your feedback is saved/)).toBeVisible();
+  await expect(app.getText(/^Your feedback is saved/)).toBeVisible();
   await app.pressButton("Send feedback");
-  await expect(page.getByText("1 message waiting to be sent")).toBeVisible();
+  await expect(app.getText("1 message waiting to be sent")).toBeVisible();
 
   await app.callDevApi("setDevSetting", "backendFailure", false);
   await app.reloadApp();

@@ -108,7 +108,7 @@ test("a refused pick is explained and stores nothing", async ({ app, page }) => 
 
   for (const [file, expectedMessage] of cases) {
     await pickFile(app, file);
-    await expect(page.getByText(expectedMessage)).toBeVisible();
+    await expect(app.getText(expectedMessage)).toBeVisible();
   }
   expect(await listStoredPaths(page)).toEqual([]);
 });
@@ -147,7 +147,7 @@ test("a photo's note is edited, survives a retake and is deleted with it", async
   expect(await listStoredPaths(page)).toHaveLength(2);
 
   await app.pressButton(/^Photo, Day 1/);
-  await expect(page.getByText("First light").filter({ visible: true })).toBeVisible();
+  await expect(app.getText("First light").filter({ visible: true })).toBeVisible();
   await app.pressButton("Delete photo");
   await app.pressDialogButton("Delete");
   await expect(app.getHeading("Every “now” needs a “then”")).toBeVisible();
@@ -209,7 +209,7 @@ test("a missing file shows a placeholder", async ({ app, page }) => {
 
   await app.pressButton(/^Photo, Day 1/);
 
-  await expect(page.getByText("This file can’t be opened on this phone.")).toBeVisible();
+  await expect(app.getText("This file can’t be opened on this phone.")).toBeVisible();
 });
 
 test.describe("without the camera permission", () => {
@@ -219,7 +219,7 @@ test.describe("without the camera permission", () => {
     await app.openApp({ journey: { dayIndex: 1 } });
     await openCapture(app);
 
-    await expect(page.getByText(/Allow it in this site’s browser settings/)).toBeVisible();
+    await expect(app.getText(/Allow it in this site’s browser settings/)).toBeVisible();
     await expect(app.getButton("Choose from library")).toBeEnabled();
   });
 });

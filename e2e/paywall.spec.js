@@ -28,7 +28,7 @@ test("closing the paywall leaves ticking locked and the trail waiting", async ({
 test("a cancelled purchase says so and stays on the paywall", async ({ app, page }) => {
   await app.openApp({ ...DAY_8, devSettings: { billingMode: "cancel" } });
   await app.pressButton(/^Continue for/);
-  await expect(page.getByText("No purchase was made.")).toBeVisible();
+  await expect(app.getText("No purchase was made.")).toBeVisible();
 });
 
 test("a double tap buys once", async ({ app, page }) => {
@@ -36,7 +36,7 @@ test("a double tap buys once", async ({ app, page }) => {
 
   await app.pressButtonTwice(/^Continue for/);
 
-  await expect(page.getByText("Your trail is open.")).toBeVisible();
+  await expect(app.getText("Your trail is open.")).toBeVisible();
   expect(await app.callDevApi("getDevSetting", "billingAccount")).toMatchObject({
     purchaseCount: 1,
   });

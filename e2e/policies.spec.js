@@ -30,7 +30,7 @@ test("acceptance 5: freeze moves the end date by one day", async ({ app, page })
 
   await app.pressButton("Walk on");
   await app.openTab("Trail");
-  await expect(page.getByText("Finish on 20 March")).toBeVisible();
+  await expect(app.getText("Finish on 20 March")).toBeVisible();
   await expect(app.getButton("Day 3, today, frozen earlier")).toBeAttached();
 });
 

@@ -79,7 +79,7 @@ test("each exported postcard holds the scene of its preview", async ({ app, page
 test("a milestone says what unlocks it, then is offered until dismissed", async ({ app, page }) => {
   await app.openApp({ journey: { dayIndex: 25 } });
   await app.openTab("Postcards");
-  await expect(page.getByText("Unlocks when Day 25 is done")).toBeVisible();
+  await expect(app.getText("Unlocks when Day 25 is done")).toBeVisible();
   await expectNoAxeViolations(page);
 
   await app.openTab("Today");
@@ -89,7 +89,7 @@ test("a milestone says what unlocks it, then is offered until dismissed", async 
 
   await app.openTab("Today");
   await app.pressButton("Dismiss: Your Day 25 postcard is ready");
-  await expect(page.getByText("Your Day 25 postcard is ready")).toBeHidden();
+  await expect(app.getText("Your Day 25 postcard is ready")).toBeHidden();
 });
 
 test("a photo that cannot load offers a retry and shares nothing", async ({ app, page }) => {

@@ -55,6 +55,6 @@ for (const { policy, dialogTitle, nextDayIndex, finish } of POLICY_CASES) {
     await walkDays(app, { firstDayIndex: nextDayIndex, lastDayIndex: 75, firstDateCount: 11 });
 
     await app.pressButton("Stay a while");
-    await expect(page.getByText(`4 Jan to ${finish} 2027`)).toBeVisible();
+    await expect(app.getText(`4 Jan to ${finish} 2027`)).toBeVisible();
   });
 }

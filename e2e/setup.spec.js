@@ -46,7 +46,7 @@ test("acceptance 2: typing works where recognition is unavailable", async ({ app
   await page.goto(RELEASE_URL);
   await app.pressButton("Start my challenge");
   await app.pressButton("Speak your answer");
-  await expect(page.getByText("Typing works just as well")).toBeVisible();
+  await expect(app.getText("Typing works just as well")).toBeVisible();
 
   await app.pressButton("Type");
   await page.keyboard.type("read ten pages");
@@ -76,10 +76,10 @@ test("a double tap opens one screen", async ({ app, page }) => {
   await app.pressButtonTwice("Start my challenge");
   await getAnswerField(page).fill("floss");
   await app.pressButtonTwice("Next");
-  await expect(page.getByText("Question 2 of 3")).toBeVisible();
+  await expect(app.getText("Question 2 of 3")).toBeVisible();
 
   await app.pressButton("Back");
-  await expect(page.getByText("Question 1 of 3")).toBeVisible();
+  await expect(app.getText("Question 1 of 3")).toBeVisible();
   await app.pressButton("Back");
 
   await expect(app.getButton("Start my challenge")).toBeVisible();
@@ -90,7 +90,7 @@ test("a refused microphone is explained", async ({ app, page }) => {
 
   await app.pressButton("Speak your answer");
 
-  await expect(page.getByText("The microphone is off for Cairnlight")).toBeVisible();
+  await expect(app.getText("The microphone is off for Cairnlight")).toBeVisible();
 });
 
 test("one tap joins a wrong split and one tap splits it again", async ({ app, page }) => {
@@ -143,7 +143,7 @@ test("a paste over 20,000 characters is refused and the answer is kept", async (
 
   await getAnswerField(page).fill("walk ".repeat(4001));
 
-  await expect(page.getByText(/up to 20,000 characters/)).toBeVisible();
+  await expect(app.getText(/up to 20,000 characters/)).toBeVisible();
   await expect(getAnswerField(page)).toHaveValue("floss");
 });
 
@@ -163,7 +163,7 @@ test("the answer and unsaved editor text survive a reload", async ({ app, page }
 test("each question passes axe", async ({ app, page }) => {
   await openGuide(app);
   for (const questionNo of [1, 2, 3]) {
-    await expect(page.getByText(`Question ${questionNo} of 3`)).toBeVisible();
+    await expect(app.getText(`Question ${questionNo} of 3`)).toBeVisible();
     await getAnswerField(page).fill("floss, eat fruit and veg, floss");
     await expectNoAxeViolations(page);
     await app.pressButton("Next");

@@ -37,7 +37,7 @@ test("yesterday can be finished from its sheet", async ({ app, page }) => {
   await app.getDialog().getByRole("checkbox").check();
 
   await app.pressButton("Close");
-  await expect(page.getByText("1 forgiven day left")).toBeVisible();
+  await expect(app.getText("1 forgiven day left")).toBeVisible();
 });
 
 test("a rest moves the finish, and ending it early moves it back", async ({ app, page }) => {
@@ -46,12 +46,12 @@ test("a rest moves the finish, and ending it early moves it back", async ({ app,
   await app.pressButton("Rest");
   await page.getByRole("radio", { name: "3", exact: true }).click();
   await app.pressButton("Plan this rest");
-  await expect(page.getByText("Finish on 22 March")).toBeVisible();
+  await expect(app.getText("Finish on 22 March")).toBeVisible();
 
   await app.pressButton("Rest");
   await app.pressButton("End the rest early");
 
-  await expect(page.getByText("Finish on 19 March")).toBeVisible();
+  await expect(app.getText("Finish on 19 March")).toBeVisible();
 });
 
 test("Progress shows the figures and opens an earlier run", async ({ app, page }) => {

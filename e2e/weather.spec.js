@@ -10,7 +10,7 @@ test("acceptance 7: offline, Today shows the cached sky and no error", async ({
 }) => {
   await app.chooseCity("berlin");
   await app.openTab("Today");
-  await expect(page.getByText(/14°/)).toBeVisible();
+  await expect(app.getText(/14°/)).toBeVisible();
   await context.route(`${BACKEND_URL}/**`, (route) => route.abort("internetdisconnected"));
   await app.reloadApp();
 
@@ -20,7 +20,7 @@ test("acceptance 7: offline, Today shows the cached sky and no error", async ({
   await app.setClock("2027-01-12T15:00");
   await abortedRequest;
 
-  await expect(page.getByText(/14°/)).toBeVisible();
+  await expect(app.getText(/14°/)).toBeVisible();
   await expect(page.getByRole("alert")).toHaveCount(0);
 });
 

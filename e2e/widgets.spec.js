@@ -32,7 +32,7 @@ test("a shortcut ticks the mission after one confirming tap", async ({ app, page
   await app.pressButton("Open dev panel");
   await page.getByLabel("Spoken mission name").fill("my water");
   await app.pressButton("Log a mission");
-  await expect(page.getByText("Tick this mission for today?")).toBeVisible();
+  await expect(app.getText("Tick this mission for today?")).toBeVisible();
   await expectNoAxeViolations(page);
 
   await app.pressButton("Tick it");
@@ -59,7 +59,7 @@ test("a shortcut for a ticked mission leaves it ticked", async ({ app }) => {
   await app.getMission("Read ten pages").check();
   await app.pressButton("Open dev panel");
   await app.pressButton("Log a mission");
-  await expect(app.page.getByText("Already ticked for today.")).toBeVisible();
+  await expect(app.getText("Already ticked for today.")).toBeVisible();
 
   await app.pressButton("Go to Today");
 

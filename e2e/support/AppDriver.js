@@ -69,6 +69,11 @@ export default class AppDriver {
     return this.page.getByRole("button", { name, exact: true });
   }
 
+  /** Skips hidden tabs, which stay mounted and which text locators would otherwise match. */
+  getText(text, options) {
+    return this.page.getByText(text, options).filter({ visible: true });
+  }
+
   getHeading(name) {
     return this.page.getByRole("heading", { name, exact: true });
   }

@@ -58,7 +58,7 @@ export async function enableCloudCopy(app) {
   await app.page.getByRole("switch", { name: "Keep a cloud copy" }).click();
   const recoveryCode = await app.page.getByTestId("recovery-code").textContent();
   await app.pressDialogButton("I’ve kept it safe");
-  await expect(app.page.getByText(/^Last saved today/).last()).toBeVisible();
+  await expect(app.getText(/^Last saved today/).last()).toBeVisible();
   return recoveryCode;
 }
 

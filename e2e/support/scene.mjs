@@ -19,8 +19,15 @@ export function setSky(page, weather) {
   );
 }
 
+/** Skips the painting of a hidden tab. */
+export function getScenePart(page, testId) {
+  return page.getByTestId(testId).filter({ visible: true });
+}
+
 export function waitForPainting(page) {
-  return expect(page.getByTestId("painting").last()).toHaveCSS("opacity", "1", { timeout: 30_000 });
+  return expect(getScenePart(page, "painting").last()).toHaveCSS("opacity", "1", {
+    timeout: 30_000,
+  });
 }
 
 export function countRunningAnimations(page) {
