@@ -1,4 +1,5 @@
 export const CHALLENGE_LENGTH_DAYS = 75;
+export const MILESTONE_DAY_INDEXES = [25, 50];
 export const MAX_GRACE_ALLOWANCE = 5;
 export const MAX_MISSION_COUNT = 30;
 export const MAX_MISSION_LENGTH = 500;

@@ -1,11 +1,9 @@
 import { isStepState } from "../challenge/traceJourney.js";
 import { buildTrail } from "../challenge/trail.js";
 import { countDaysBetween } from "../dates.js";
-import { CHALLENGE_LENGTH_DAYS } from "../limits.js";
+import { CHALLENGE_LENGTH_DAYS, MILESTONE_DAY_INDEXES } from "../limits.js";
 
 export const POSTCARD_TEMPLATES = ["milestone", "thenNow", "forgiven", "finish"];
-
-const MILESTONE_DAY_INDEXES = [25, 50];
 const OFFER_PRIORITY = ["finish", "milestone", "forgiven", "thenNow"];
 const MAX_OFFER_AGE_DAYS = 3;
 

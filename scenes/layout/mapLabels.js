@@ -1,8 +1,8 @@
-import { CHALLENGE_LENGTH_DAYS } from "../../rules/limits.js";
+import { CHALLENGE_LENGTH_DAYS, MILESTONE_DAY_INDEXES } from "../../rules/limits.js";
 import { getLandmarks, getNextLandmark } from "../catalog.js";
 import { projectPoint } from "./frame.js";
 
-const MILESTONE_INTERVAL = 25;
+const LABELLED_DAY_INDEXES = [...MILESTONE_DAY_INDEXES, CHALLENGE_LENGTH_DAYS];
 
 // Upper bounds in pixels; the walker's are multiplied by its scale.
 const LABEL_SIZE = { width: 104, height: 16 };
@@ -31,8 +31,8 @@ export function listMapLabels(frame, walkerDayIndex) {
   const { x, y, walkerScale } = frame.steps[walkerDayIndex - 1];
   const height = WALKER_SIZE.height * walkerScale;
   const walkerBox = { x, y: y - height / 2, width: WALKER_SIZE.width * walkerScale, height };
-  const milestones = getLandmarks(frame.scene.id).filter(
-    ({ dayIndex }) => dayIndex % MILESTONE_INTERVAL === 0,
+  const milestones = getLandmarks(frame.scene.id).filter(({ dayIndex }) =>
+    LABELLED_DAY_INDEXES.includes(dayIndex),
   );
   const landmarks = [getNextLandmark(frame.scene.id, walkerDayIndex), ...milestones];
 
