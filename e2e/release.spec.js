@@ -55,6 +55,7 @@ for (const { policy, dialogTitle, nextDayIndex, finish } of POLICY_CASES) {
     await walkDays(app, { firstDayIndex: nextDayIndex, lastDayIndex: 75, firstDateCount: 11 });
 
     await app.pressButton("Stay a while");
+    await expect(app.getHeading("You walked all the way")).toBeVisible();
     await expect(app.getText(`4 Jan to ${finish} 2027`)).toBeVisible();
   });
 }
