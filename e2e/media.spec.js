@@ -147,7 +147,7 @@ test("a photo's note is edited, survives a retake and is deleted with it", async
   expect(await listStoredPaths(page)).toHaveLength(2);
 
   await app.pressButton(/^Photo, Day 1/);
-  await expect(app.getText("First light").filter({ visible: true })).toBeVisible();
+  await expect(app.getText("First light")).toBeVisible();
   await app.pressButton("Delete photo");
   await app.pressDialogButton("Delete");
   await expect(app.getHeading("Every “now” needs a “then”")).toBeVisible();

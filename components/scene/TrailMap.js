@@ -22,7 +22,6 @@ function TrailMap({ title, sceneId, trail, dayIndex, sky, isFocused, onStepPress
 
   return (
     <LinearGradient
-      testID="trail-map"
       colors={skyState.palette.sky.slice(0, 2)}
       style={[styles.map, { minHeight }]}
       onLayout={handleLayout}

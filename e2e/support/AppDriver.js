@@ -70,8 +70,8 @@ export default class AppDriver {
   }
 
   /** Skips hidden tabs, which stay mounted and which text locators would otherwise match. */
-  getText(text, options) {
-    return this.page.getByText(text, options).filter({ visible: true });
+  getText(text) {
+    return this.page.getByText(text).filter({ visible: true });
   }
 
   getHeading(name) {
